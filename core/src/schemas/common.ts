@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { LIMITS } from '../limits';
+
+export const idSchema = z.string().min(1).max(100);
+export const nameSchema = z.string().trim().min(1).max(100);
+
+/** A time in a response: always UTC with milliseconds, so two of them compare correctly as strings. */
+export const timestampSchema = z.iso.datetime();
+
+/** A time in a request: any ISO 8601 offset, normalised to the response format. */
+export const timestampInputSchema = z.iso
+  .datetime({ offset: true })
+  .transform((text) => new Date(text).toISOString())
+  .pipe(timestampSchema);
+
+export const latitudeSchema = z.number().min(-90).max(90);
+export const longitudeSchema = z.number().min(-180).max(180);
+export const positionSchema = z.object({ lat: latitudeSchema, lng: longitudeSchema });
+export type Position = z.infer<typeof positionSchema>;
+
+export const STREAMS = ['trash', 'recycling'] as const;
+export const streamSchema = z.enum(STREAMS);
+export type Stream = z.infer<typeof streamSchema>;
+
+export const pageQuerySchema = z.object({
+  cursor: z.string().min(1).max(200).optional(),
+  limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(100),
+});
+export type PageQuery = z.infer<typeof pageQuerySchema>;
+
+export interface Page<Item> {
+  items: Item[];
+  /** Null on the last page. */
+  nextCursor: string | null;
+}
+
+export const errorResponseSchema = z.object({
+  error: z.object({
+    code: z.string(),
+    message: z.string(),
+    details: z.record(z.string(), z.unknown()).optional(),
+  }),
+});
+export type ErrorResponse = z.infer<typeof errorResponseSchema>;

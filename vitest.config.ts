@@ -1,0 +1,16 @@
+import { defineConfig } from 'vitest/config';
+
+// Screens need the React Native presets and run in Jest: see client/jest.config.js.
+export default defineConfig({
+  test: {
+    testTimeout: 30_000,
+    hookTimeout: 60_000,
+    projects: [
+      { extends: true, test: { name: 'core', include: ['core/tests/**/*.test.ts'] } },
+      { extends: true, test: { name: 'server', include: ['server/tests/**/*.test.ts'] } },
+      { extends: true, test: { name: 'client', include: ['client/tests/node/**/*.test.ts'] } },
+      { extends: true, test: { name: 'dev', include: ['dev/tests/**/*.test.ts'] } },
+      'admin/vitest.config.*',
+    ],
+  },
+});
