@@ -1,0 +1,60 @@
+import { StyleSheet, View } from 'react-native';
+import type { Appearance } from '../constants/appearance';
+import { radii, spacing } from '../constants/theme';
+import { useTheme } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+interface BannerProps extends Appearance {
+  message: string;
+  detail?: string;
+  /** Makes the whole banner a button, with a chevron. */
+  onPress?: () => void;
+}
+
+export function Banner({ icon, tone, message, detail, onPress }: BannerProps) {
+  const { tones } = useTheme();
+  const style = [styles.banner, { backgroundColor: tones[tone].tint }];
+  const content = (
+    <>
+      <Icon name={icon} size={18} tone={tone} />
+      <View style={styles.text}>
+        <AppText variant="label" color={tone}>
+          {message}
+        </AppText>
+        {detail !== undefined && (
+          <AppText variant="detail" color={tone}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+
+  if (onPress) {
+    return (
+      <Touchable onPress={() => onPress()} style={style}>
+        {content}
+        <Icon name="chevron-right" size={18} tone={tone} />
+      </Touchable>
+    );
+  }
+  return (
+    <View accessible role="alert" aria-live="polite" style={style}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    paddingHorizontal: 14,
+    paddingVertical: spacing.sm,
+    borderRadius: radii.control,
+  },
+  text: { flex: 1 },
+});

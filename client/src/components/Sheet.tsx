@@ -1,0 +1,113 @@
+import {
+  BottomSheetBackdrop,
+  BottomSheetModal,
+  BottomSheetScrollView,
+  type BottomSheetBackdropProps,
+} from '@gorhom/bottom-sheet';
+import { useCallback, useEffect, useEffectEvent, useRef, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHandler, Keyboard, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { radii, spacing } from '../constants/theme';
+import { createStylesHook } from '../hooks/useTheme';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface SheetProps {
+  title: string;
+  subtitle?: string;
+  /** The user asked to close the sheet. The parent closes it by unmounting it. */
+  onClose: () => void;
+  /** Disables closing by swipe and by backdrop, so that `onClose` can ask before it discards input. */
+  isLocked?: boolean;
+  children: ReactNode;
+}
+
+/**
+ * A modal bottom sheet that is open while it is mounted. Each opening needs a new BottomSheetModal, because
+ * dismiss() on a closed one blocks every later present(). The children render in a portal, outside the
+ * contexts that the screen provides.
+ */
+export function Sheet({ title, subtitle, onClose, isLocked = false, children }: SheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const modalRef = useRef<BottomSheetModal>(null);
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    modalRef.current?.present();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  const renderBackdrop = useCallback(
+    (backdropProps: BottomSheetBackdropProps) => (
+      <BottomSheetBackdrop
+        {...backdropProps}
+        accessible={false}
+        appearsOnIndex={0}
+        disappearsOnIndex={-1}
+        pressBehavior={isLocked ? 'none' : 'close'}
+      />
+    ),
+    [isLocked],
+  );
+
+  function handleDismiss() {
+    // onDismiss also follows the closing animation of an unmounted sheet, when another may already be open.
+    if (modalRef.current) onClose();
+  }
+
+  return (
+    <BottomSheetModal
+      ref={modalRef}
+      // The default hides the children from VoiceOver.
+      accessible={false}
+      topInset={insets.top + spacing.sm}
+      enablePanDownToClose={!isLocked}
+      keyboardBlurBehavior="restore"
+      backdropComponent={renderBackdrop}
+      backgroundStyle={styles.background}
+      handleIndicatorStyle={styles.handle}
+      onDismiss={handleDismiss}
+    >
+      <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+        <View
+          role="dialog"
+          aria-modal
+          aria-label={title}
+          onAccessibilityEscape={onClose}
+          style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
+        >
+          <View style={styles.header}>
+            <View style={styles.titles}>
+              <AppText role="heading" variant="section">
+                {title}
+              </AppText>
+              {subtitle !== undefined && (
+                <AppText variant="detail" color="secondary">
+                  {subtitle}
+                </AppText>
+              )}
+            </View>
+            <IconButton icon="x" variant="tinted" label={t('common.close')} onPress={onClose} />
+          </View>
+          {children}
+        </View>
+      </BottomSheetScrollView>
+    </BottomSheetModal>
+  );
+}
+
+const useStyles = createStylesHook(({ colors, tones }) => ({
+  background: { borderRadius: radii.sheet, backgroundColor: colors.card },
+  handle: { width: 40, backgroundColor: tones.neutral.accent },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.page },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  titles: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import type { alertRules as english } from '../en/alertRules';
+
+export const alertRules: typeof english = {};
