@@ -1,8 +1,7 @@
 import { computeElapsedMs, DAY_MS, HOUR_MS, MINUTE_MS, type EventType, type Position } from '@fillway/core';
 import { isSameDay } from 'date-fns/isSameDay';
 import type { i18n as I18n } from 'i18next';
-
-export type UnitSystem = 'metric' | 'us';
+import type { UnitSystem } from '../stores/preferenceStore';
 
 const METERS_PER_FOOT = 0.3048;
 const METERS_PER_MILE = 1609.344;

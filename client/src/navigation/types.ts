@@ -10,7 +10,6 @@ export type TabParamList = {
 };
 
 export type RootStackParamList = {
-  SignIn: undefined;
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   ContainerDetail: { containerId: string };
   /** `collectContainerId` opens the Mark collected sheet for that stop. */

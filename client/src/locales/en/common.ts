@@ -17,6 +17,7 @@ export const common = {
   hidePassword: 'Hide password',
   clearSearch: 'Clear search',
   offline: 'Offline',
+  serverUnreachable: 'Server unreachable',
   lastUpdated: 'Last updated {{time}}',
   tabs: {
     due: 'Due',

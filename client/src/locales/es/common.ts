@@ -19,6 +19,7 @@ export const common: typeof english = {
   hidePassword: 'Ocultar contraseña',
   clearSearch: 'Borrar búsqueda',
   offline: 'Sin conexión',
+  serverUnreachable: 'Servidor no disponible',
   lastUpdated: 'Actualizado: {{time}}',
   tabs: {
     due: 'Por vaciar',

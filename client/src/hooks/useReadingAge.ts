@@ -1,0 +1,28 @@
+import { isSensorOffline } from '@fillway/core';
+import { useStore } from 'zustand';
+import { useFormatters } from './useFormatters';
+import { useServices, useUserServices } from './useServices';
+
+interface ReadingAge {
+  /** Null when the container has never had a reading. */
+  ageText: string | null;
+  /** The reading is older than the organisation's sensor timeout. */
+  isStale: boolean;
+}
+
+/** The caller renders again only when the result changes, not on every clock tick. */
+export function useReadingAge(lastReadingAt: string | null): ReadingAge {
+  const { clock } = useServices();
+  const { account } = useUserServices();
+  const { formatAge } = useFormatters();
+  const timeoutHours = useStore(account.store, (state) => state.organization?.sensorTimeoutHours);
+  const ageText = useStore(clock.store, ({ now }) => lastReadingAt && formatAge(lastReadingAt, now));
+  const isStale = useStore(
+    clock.store,
+    ({ now }) =>
+      lastReadingAt !== null &&
+      timeoutHours !== undefined &&
+      isSensorOffline(lastReadingAt, timeoutHours, now),
+  );
+  return { ageText, isStale };
+}
