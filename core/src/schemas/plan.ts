@@ -20,6 +20,8 @@ export type TravelTimes = z.infer<typeof travelTimesSchema>;
 export const planInputSchema = z.object({
   vehicleIds: z.array(idSchema).min(1).max(LIMITS.planVehicleCount),
   containerIds: z.array(idSchema).min(1).max(LIMITS.planStopCount).optional(),
+  /** Limits the containers that the server selects to these teams' zones. */
+  teamIds: z.array(idSchema).min(1).max(LIMITS.pageSize).optional(),
   /** Adds the containers that are forecast to be due within this many hours. */
   dueWithinHours: z.int().min(1).max(168).optional(),
   /** Adds the containers that have not been collected for this many days. */
@@ -41,7 +43,7 @@ const planStopSchema = positionSchema.extend({
   arrivalSeconds: z.number(),
   /** The vehicle's load after the stop. */
   loadL: z.number(),
-  /** What has happened at a container since the route was published. */
+  /** Always `pending` before publishing. A disposal visit is `collected` once the crew has gone past it. */
   state: z.enum(['pending', 'collected', 'skipped']),
 });
 export type PlanStop = z.infer<typeof planStopSchema>;
