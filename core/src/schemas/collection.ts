@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../limits';
-import { idSchema, timestampInputSchema, timestampSchema } from './common';
+import { idSchema, pageQuerySchema, timestampInputSchema, timestampSchema } from './common';
 
 export const FILL_ESTIMATES = ['empty', 'half', 'full'] as const;
 export type FillEstimate = (typeof FILL_ESTIMATES)[number];
@@ -45,3 +45,6 @@ export type SkipInput = z.infer<typeof skipInputSchema>;
 
 export const skipSchema = visitSchema.extend({ reason: z.enum(SKIP_REASONS) });
 export type Skip = z.infer<typeof skipSchema>;
+
+export const visitQuerySchema = pageQuerySchema.extend({ containerId: idSchema.optional() });
+export type VisitQuery = z.infer<typeof visitQuerySchema>;

@@ -1,0 +1,64 @@
+import { once } from 'node:events';
+import { createServer as createHttpServer, type Server } from 'node:http';
+import type { AddressInfo } from 'node:net';
+import { SECOND_MS } from '@fillway/core';
+import type { Express, RequestHandler } from 'express';
+import { createApp } from './app';
+import type { AppContext, AppDependencies } from './context';
+import { createContext } from './createContext';
+import { PERIODIC_JOBS, SHUTDOWN_TASKS, STARTUP_TASKS } from './jobs';
+import { attachPushServer } from './push/pushServer';
+import { scheduleJob, type ScheduledJob } from './scheduler';
+
+// Longer than the 60 s for which common reverse proxies reuse an idle connection.
+const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
+const SHUTDOWN_TIMEOUT_MS = 60 * SECOND_MS;
+const IDLE_CHECK_INTERVAL_MS = 50;
+
+export interface ServerOptions extends AppDependencies {
+  middleware?: RequestHandler[];
+}
+
+export interface FillwayServer {
+  context: AppContext;
+  app: Express;
+  /** Starts the jobs, listens on the configured port and returns the base URL. */
+  listen(): Promise<string>;
+  /** Finishes open requests and running jobs. The caller closes the database afterwards. */
+  close(): Promise<void>;
+}
+
+async function drainConnections(httpServer: Server): Promise<void> {
+  // close() ends only the connections that are idle at the time of the call.
+  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
+  await once(httpServer.close(), 'close');
+  clearInterval(idleTimer);
+  clearTimeout(deadlineTimer);
+}
+
+export function createServer({ middleware, ...dependencies }: ServerOptions): FillwayServer {
+  const context = createContext(dependencies);
+  const app = createApp(context, middleware);
+  const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const pushServer = attachPushServer(context, httpServer);
+  let scheduledJobs: ScheduledJob[] = [];
+
+  async function listen(): Promise<string> {
+    const { port, host } = context.config;
+    for (const runTask of STARTUP_TASKS) await runTask(context);
+    await once(httpServer.listen(port, host), 'listening');
+    scheduledJobs = PERIODIC_JOBS.map((job) => scheduleJob(context, job));
+    return `http://${host ?? 'localhost'}:${(httpServer.address() as AddressInfo).port}`;
+  }
+
+  async function close(): Promise<void> {
+    // Phones resume from their cursor, so a socket needs no closing handshake.
+    pushServer.close();
+    for (const socket of pushServer.clients) socket.terminate();
+    await Promise.all([drainConnections(httpServer), ...scheduledJobs.map((job) => job.stop())]);
+    for (const runTask of SHUTDOWN_TASKS) await runTask(context);
+  }
+
+  return { context, app, listen, close };
+}

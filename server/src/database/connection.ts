@@ -1,0 +1,51 @@
+import { mkdirSync } from 'node:fs';
+import path from 'node:path';
+import Sqlite from 'better-sqlite3';
+import { listMigrations, migrateDatabase } from './migrate';
+
+export type Database = Sqlite.Database;
+
+const PAGE_CACHE_KIB = 64 * 1024;
+const IDLE_WAL_LIMIT_BYTES = 64 * 1024 * 1024;
+
+const statementCaches = new WeakMap<Database, Map<string, Sqlite.Statement>>();
+
+/** Opens or creates `file`, which may be `:memory:`, and migrates it to the current schema. */
+export function openDatabase(file: string): Database {
+  const database = new Sqlite(file);
+  database.pragma('journal_mode = WAL');
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
+  database.pragma(`journal_size_limit = ${IDLE_WAL_LIMIT_BYTES}`);
+  migrateDatabase(database, listMigrations());
+  return database;
+}
+
+export function getDatabaseFile(dataDirectory: string): string {
+  return path.join(dataDirectory, 'fillway.sqlite');
+}
+
+/** Creates a missing `dataDirectory`, readable only by its owner. */
+export function openDataDirectory(dataDirectory: string): Database {
+  mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+  return openDatabase(getDatabaseFile(dataDirectory));
+}
+
+/** Callers with equal `sql` share one statement, including its `pluck` and `raw` modes. */
+export function prepareStatement<Row = unknown>(
+  database: Database,
+  sql: string,
+): Sqlite.Statement<unknown[], Row> {
+  let statements = statementCaches.get(database);
+  if (statements === undefined) {
+    statements = new Map();
+    statementCaches.set(database, statements);
+  }
+  let statement = statements.get(sql);
+  if (statement === undefined) {
+    statement = database.prepare(sql);
+    statements.set(sql, statement);
+  }
+  return statement as Sqlite.Statement<unknown[], Row>;
+}

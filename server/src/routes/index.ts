@@ -1,0 +1,25 @@
+import { Router, type NextFunction, type Request, type Response } from 'express';
+import type { Config } from '../config';
+import { authenticateRequest } from '../middleware/authentication';
+import { restrictIngestAccess } from '../middleware/authorization';
+import { parseDefaultBody } from '../middleware/jsonBody';
+import { createConsoleRoutes } from './consoleRoutes';
+import { containerRoutes } from './containerRoutes';
+import { createPublicRoutes } from './publicRoutes';
+
+/** Phones and desks are shared, so no HTTP cache may keep a user's data. */
+function disableCaching(_request: Request, response: Response, next: NextFunction): void {
+  response.setHeader('Cache-Control', 'no-store');
+  next();
+}
+
+export function createRouter(config: Config): Router {
+  const router = Router();
+  router.use(createConsoleRoutes(config.consoleDirectory));
+  router.use(disableCaching, createPublicRoutes());
+
+  // Every route below requires a credential.
+  router.use(authenticateRequest, restrictIngestAccess, parseDefaultBody);
+  router.use(containerRoutes);
+  return router;
+}

@@ -1,0 +1,85 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { createTeamLocator, type Team, type TeamInput } from '@fillway/core';
+import type { AppContext } from '../context';
+import { createId } from '../database/ids';
+import { runTransaction } from '../database/transaction';
+import { ConflictError } from '../errors';
+import { listContainerSummaries, updateContainerTeam } from '../models/containerModel';
+import {
+  deleteTeam,
+  findTeamByName,
+  getTeam,
+  insertTeam,
+  listAllTeams,
+  updateTeam,
+} from '../models/teamModel';
+import { touchContainers } from './containerSyncService';
+
+const REASSIGNMENT_BATCH_SIZE = 1000;
+
+/** Reads the teams for each batch, because another request may change a zone between batches. */
+function reassignBatch(context: AppContext, orgId: string, cursor: string | undefined): string | undefined {
+  const { database } = context;
+  const locateTeamId = createTeamLocator(listAllTeams(database, orgId));
+  const { items, nextCursor } = listContainerSummaries(database, orgId, {
+    cursor,
+    limit: REASSIGNMENT_BATCH_SIZE,
+  });
+  const changedIds: string[] = [];
+  for (const container of items) {
+    const teamId = locateTeamId(container);
+    if (teamId === container.teamId) continue;
+    updateContainerTeam(database, orgId, container.id, teamId);
+    changedIds.push(container.id);
+  }
+  touchContainers(context, orgId, changedIds);
+  return nextCursor ?? undefined;
+}
+
+/** Gives each container to the team whose zone contains it, in short transactions. */
+export async function reassignContainers(context: AppContext, orgId: string): Promise<void> {
+  let cursor: string | undefined;
+  do {
+    cursor = runTransaction(context, () => reassignBatch(context, orgId, cursor));
+    await yieldToEventLoop();
+  } while (cursor !== undefined);
+}
+
+function assertNameAvailable({ database }: AppContext, { id, orgId, name }: Team): void {
+  const existingTeam = findTeamByName(database, orgId, name);
+  if (existingTeam !== undefined && existingTeam.id !== id) {
+    throw new ConflictError(`A team named "${name}" already exists`, { field: 'name', value: name });
+  }
+}
+
+export async function createTeam(
+  context: AppContext,
+  orgId: string,
+  { name, zonePolygon = null }: TeamInput,
+): Promise<Team> {
+  const team = { id: createId(), orgId, name, zonePolygon, isDefault: false };
+  assertNameAvailable(context, team);
+  insertTeam(context.database, team);
+  if (zonePolygon !== null) await reassignContainers(context, orgId);
+  return team;
+}
+
+export async function changeTeam(
+  context: AppContext,
+  orgId: string,
+  id: string,
+  changes: Partial<TeamInput>,
+): Promise<Team> {
+  const team = { ...getTeam(context.database, orgId, id), ...changes };
+  assertNameAvailable(context, team);
+  updateTeam(context.database, team);
+  if (changes.zonePolygon !== undefined) await reassignContainers(context, orgId);
+  return team;
+}
+
+export async function removeTeam(context: AppContext, orgId: string, id: string): Promise<void> {
+  const team = getTeam(context.database, orgId, id);
+  if (team.isDefault) throw new ConflictError(`"${team.name}" is the default team and cannot be deleted`);
+  await changeTeam(context, orgId, id, { zonePolygon: null });
+  runTransaction(context, () => deleteTeam(context.database, orgId, id));
+}
