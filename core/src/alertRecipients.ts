@@ -1,17 +1,21 @@
-import type { User } from './schemas/account';
+import { type Role, ROLES } from './schemas/account';
 import { EVENT_TYPES, type EventType } from './schemas/alert';
 
 /** More alerts than this for one user from one request become one summary push. */
 const MAX_SEPARATE_PUSH_COUNT = 5;
 
-export function isRecipient(
-  user: Pick<User, 'role' | 'teamIds'>,
+const TEAM_PREFIX = 'team:';
+
+/** The roles and teams that a rule's `recipients` stand for at one container. */
+export function resolveRecipients(
   recipients: string[],
   containerTeamId: string,
-): boolean {
-  if (recipients.includes(`role:${user.role}`)) return true;
-  if (recipients.includes('container_team') && user.teamIds.includes(containerTeamId)) return true;
-  return user.teamIds.some((teamId) => recipients.includes(`team:${teamId}`));
+): { roles: Role[]; teamIds: string[] } {
+  const teamIds = recipients
+    .filter((recipient) => recipient.startsWith(TEAM_PREFIX))
+    .map((recipient) => recipient.slice(TEAM_PREFIX.length));
+  if (recipients.includes('container_team')) teamIds.push(containerTeamId);
+  return { roles: ROLES.filter((role) => recipients.includes(`role:${role}`)), teamIds };
 }
 
 interface AlertEvent {

@@ -1,6 +1,7 @@
 export * from './alertEvaluation';
 export * from './alertRecipients';
 export * from './calibration';
+export * from './containerHistory';
 export * from './fieldRules';
 export * from './forecast';
 export * from './geometry';
@@ -21,6 +22,7 @@ export * from './schemas/plan';
 export * from './schemas/reading';
 export * from './schemas/report';
 export * from './schemas/statistics';
+export * from './schemas/webhook';
 export * from './status';
 export * from './time';
 export * from './zones';

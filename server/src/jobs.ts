@@ -1,11 +1,14 @@
-import { HEARTBEAT_INTERVAL_MS, HOUR_MS, SECOND_MS } from '@fillway/core';
+import { HEARTBEAT_INTERVAL_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@fillway/core';
+import { failInterruptedPlans } from './models/planModel';
 import { deleteExpiredSessions } from './models/sessionModel';
 import type { PeriodicJob, Task } from './scheduler';
+import { raiseSensorTimeoutAlerts } from './services/sensorTimeoutService';
 
 /** Run in order before the server listens. */
-export const STARTUP_TASKS: Task[] = [];
+export const STARTUP_TASKS: Task[] = [({ database }) => failInterruptedPlans(database)];
 
 export const PERIODIC_JOBS: PeriodicJob[] = [
+  { name: 'sensor timeout', intervalMs: MINUTE_MS, run: raiseSensorTimeoutAlerts },
   {
     name: 'push heartbeat',
     intervalMs: HEARTBEAT_INTERVAL_MS,
@@ -21,4 +24,7 @@ export const PERIODIC_JOBS: PeriodicJob[] = [
 ];
 
 /** Run in order after the last request, while the database is still open. */
-export const SHUTDOWN_TASKS: Task[] = [];
+export const SHUTDOWN_TASKS: Task[] = [
+  ({ planRunner }) => planRunner.abortAllPlans(),
+  ({ travelTimeClient }) => travelTimeClient.close(),
+];

@@ -23,7 +23,7 @@ export const streamSchema = z.enum(STREAMS);
 export type Stream = z.infer<typeof streamSchema>;
 
 export const pageQuerySchema = z.object({
-  cursor: z.string().min(1).max(200).optional(),
+  cursor: z.string().min(1).max(1000).optional(),
   limit: z.coerce.number().int().min(1).max(LIMITS.pageSize).default(100),
 });
 export type PageQuery = z.infer<typeof pageQuerySchema>;

@@ -5,7 +5,15 @@ import { restrictIngestAccess } from '../middleware/authorization';
 import { parseDefaultBody } from '../middleware/jsonBody';
 import { createConsoleRoutes } from './consoleRoutes';
 import { containerRoutes } from './containerRoutes';
+import { geocodeRoutes } from './geocodeRoutes';
+import { importRoutes } from './importRoutes';
+import { fleetRoutes } from './fleetRoutes';
+import { planRoutes } from './planRoutes';
 import { createPublicRoutes } from './publicRoutes';
+import { webhookRoutes } from './webhookRoutes';
+import { statisticsRoutes } from './statisticsRoutes';
+import { readingRoutes } from './readingRoutes';
+import { alertRoutes } from './alertRoutes';
 
 /** Phones and desks are shared, so no HTTP cache may keep a user's data. */
 function disableCaching(_request: Request, response: Response, next: NextFunction): void {
@@ -20,6 +28,12 @@ export function createRouter(config: Config): Router {
 
   // Every route below requires a credential.
   router.use(authenticateRequest, restrictIngestAccess, parseDefaultBody);
+  router.use(webhookRoutes);
+  router.use(importRoutes, geocodeRoutes);
   router.use(containerRoutes);
+  router.use(fleetRoutes, planRoutes);
+  router.use(alertRoutes);
+  router.use(readingRoutes);
+  router.use(statisticsRoutes);
   return router;
 }

@@ -1,0 +1,169 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
+import { LIMITS, MINUTE_MS, type RowError, type SensorMessage } from '@fillway/core';
+import type { AppContext } from '../context';
+import type { Database } from '../database/connection';
+import { runTransaction } from '../database/transaction';
+import { hasAlertBetween } from '../models/alertModel';
+import { listEnabledAlertRules } from '../models/alertRuleModel';
+import { recordKeyActivity, recordUnknownDevice } from '../models/ingestStatusModel';
+import { findLowestFillPct } from '../models/readingModel';
+import {
+  findStateByExternalId,
+  findStateBySensorId,
+  type SensorState,
+  updateSensorState,
+} from '../models/sensorStateModel';
+import { notifyRecipients, type PendingPushes } from './alertService';
+import { issueUpdatedAt } from './containerSyncService';
+import { applySensorMessage, type MessageContext } from './sensorMessageService';
+
+const MAX_FUTURE_MINUTES = 10;
+
+type IngestContext = AppContext & { apiKeyId?: string | null };
+
+export interface ReadingResult {
+  acceptedCount: number;
+  duplicateCount: number;
+  missingFillCount: number;
+  rejectedCount: number;
+  errors: RowError[];
+}
+
+/** What the batches of one request accumulate. */
+interface ReadingRequest {
+  context: IngestContext;
+  orgId: string;
+  result: ReadingResult;
+  pendingPushes: PendingPushes;
+}
+
+function createRequest(context: IngestContext, orgId: string): ReadingRequest {
+  const result = { acceptedCount: 0, duplicateCount: 0, missingFillCount: 0, rejectedCount: 0, errors: [] };
+  return { context, orgId, result, pendingPushes: new Map() };
+}
+
+function rejectMessage(result: ReadingResult, error: RowError): void {
+  result.rejectedCount += 1;
+  if (result.errors.length < LIMITS.ingestErrorCount) result.errors.push(error);
+}
+
+/** Returns the same object for every message of one container, so that each message sees the previous one's changes. */
+function createSensorFinder(
+  database: Database,
+  orgId: string,
+): (message: SensorMessage) => SensorState | null {
+  const sensorByMessageKey = new Map<string, SensorState | null>();
+  const sensorById = new Map<string, SensorState>();
+
+  function loadSensor({ externalId, sensorId }: SensorMessage): SensorState | null {
+    let sensor = externalId ? findStateByExternalId(database, orgId, externalId) : null;
+    if (sensor === null && sensorId) sensor = findStateBySensorId(database, orgId, sensorId);
+    if (sensor === null) return null;
+    sensor = sensorById.get(sensor.id) ?? sensor;
+    sensorById.set(sensor.id, sensor);
+    return sensor;
+  }
+
+  return (message) => {
+    const key = `${message.externalId ?? ''}\n${message.sensorId ?? ''}`;
+    if (!sensorByMessageKey.has(key)) sensorByMessageKey.set(key, loadSensor(message));
+    return sensorByMessageKey.get(key) ?? null;
+  };
+}
+
+function rejectUnknownDevice({ context, orgId, result }: ReadingRequest, message: SensorMessage): void {
+  const field = message.externalId ? 'externalId' : 'sensorId';
+  const deviceId = message[field] ?? '';
+  recordUnknownDevice(context.database, orgId, deviceId, context.clock());
+  rejectMessage(result, {
+    rowNumber: message.rowNumber,
+    field,
+    message: `No container has ${field} ${JSON.stringify(deviceId)}`,
+  });
+}
+
+function rejectFutureTime({ result }: ReadingRequest, { rowNumber, atMs }: SensorMessage): void {
+  const message = `at "${new Date(atMs).toISOString()}" is more than ${MAX_FUTURE_MINUTES} minutes in the future`;
+  rejectMessage(result, { rowNumber, field: 'at', message });
+}
+
+function createMessageContext({ context, orgId, pendingPushes }: ReadingRequest): MessageContext {
+  const { database } = context;
+  return {
+    context,
+    pendingPushes,
+    rules: listEnabledAlertRules(database, orgId),
+    history: {
+      findLowestFillPct: (...parameters) => findLowestFillPct(database, ...parameters),
+      hasAlert: (...parameters) => hasAlertBetween(database, ...parameters),
+    },
+    changedSensors: new Set(),
+  };
+}
+
+/** Call it inside a transaction, with `messages` in time order. */
+function storeBatch(request: ReadingRequest, messages: SensorMessage[]): void {
+  const { context, orgId, result } = request;
+  const { database, apiKeyId } = context;
+  const now = context.clock();
+  const messageContext = createMessageContext(request);
+  const findSensor = createSensorFinder(database, orgId);
+
+  for (const message of messages) {
+    const sensor = findSensor(message);
+    if (sensor === null) rejectUnknownDevice(request, message);
+    else if (message.atMs > now.getTime() + MAX_FUTURE_MINUTES * MINUTE_MS)
+      rejectFutureTime(request, message);
+    else result[`${applySensorMessage(messageContext, sensor, message)}Count`] += 1;
+  }
+
+  if (messageContext.changedSensors.size > 0) {
+    const updatedAt = issueUpdatedAt(context, orgId);
+    for (const sensor of messageContext.changedSensors) updateSensorState(database, sensor, updatedAt);
+  }
+  if (apiKeyId) recordKeyActivity(database, apiKeyId, now);
+}
+
+function previewBatch(request: ReadingRequest, messages: SensorMessage[]): void {
+  const { database } = request.context;
+  database.exec('BEGIN IMMEDIATE');
+  try {
+    storeBatch({ ...request, pendingPushes: new Map() }, messages);
+  } finally {
+    if (database.inTransaction) database.exec('ROLLBACK');
+  }
+}
+
+/** Stores a short list of messages, in any order, with its alerts and notifications in one transaction. */
+export function applyReadings(
+  context: IngestContext,
+  orgId: string,
+  messages: SensorMessage[],
+): ReadingResult {
+  const request = createRequest(context, orgId);
+  runTransaction(context, () => {
+    storeBatch(
+      request,
+      messages.toSorted((first, second) => first.atMs - second.atMs),
+    );
+    notifyRecipients(context, request.pendingPushes);
+  });
+  return request.result;
+}
+
+/** Stores `batches`, which are in time order, in a transaction each, and serves other requests between them. */
+export async function applyReadingBatches(
+  context: IngestContext,
+  orgId: string,
+  batches: Iterable<SensorMessage[]> | AsyncIterable<SensorMessage[]>,
+  { isDryRun }: { isDryRun: boolean },
+): Promise<ReadingResult> {
+  const request = createRequest(context, orgId);
+  for await (const messages of batches) {
+    if (isDryRun) previewBatch(request, messages);
+    else runTransaction(context, () => storeBatch(request, messages));
+    await yieldToEventLoop();
+  }
+  runTransaction(context, () => notifyRecipients(context, request.pendingPushes));
+  return request.result;
+}
