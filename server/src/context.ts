@@ -1,10 +1,12 @@
-import type { User } from '@fillway/core';
+import type { ImportProgress, User } from '@fillway/core';
 import type { Request } from 'express';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './database/connection';
 import { ForbiddenError } from './errors';
+import type { PlanRunner } from './planning/planRunner';
 import type { PushHub } from './push/pushHub';
+import type { TravelTimeClient } from './roads/travelTimeClient';
 import type { ContainerSyncState } from './services/containerSyncService';
 
 export type Clock = () => Date;
@@ -20,6 +22,9 @@ export interface AppDependencies {
 export interface AppContext extends AppDependencies {
   pushHub: PushHub;
   containerSync: ContainerSyncState;
+  planRunner: PlanRunner;
+  travelTimeClient: TravelTimeClient;
+  runningImports: Set<{ orgId: string; importId: string | undefined; progress: ImportProgress }>;
 }
 
 export interface UserContext extends AppContext {

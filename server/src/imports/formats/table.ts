@@ -1,0 +1,79 @@
+import { LIMITS } from '@fillway/core';
+import { PayloadTooLargeError } from '../../errors';
+
+/** Cells by `Column.key`: an array for CSV and xlsx, the object itself for JSON. */
+export type Row = object;
+
+export interface Column {
+  name: string;
+  key: string | number;
+}
+
+/** `syntaxError` is set when the row cannot be divided into the table's columns. */
+export type RowVisitor = (row: Row, rowNumber: number, syntaxError?: string) => void;
+
+/** The common form of every upload format. */
+export interface Table {
+  columns: Column[];
+  /** The first data rows, for recognising columns by their values. */
+  sampleRows: Row[];
+  /** True for an `{items}` body, which a program writes against the API; false for an exported file. */
+  isItemList: boolean;
+  forEachRow(visitRow: RowVisitor): void;
+}
+
+/** Returns how many of `cells` are column names that the import can use. */
+export type HeaderScorer = (cells: unknown[]) => number;
+
+export const HEADER_SEARCH_ROW_COUNT = 30;
+export const SAMPLE_ROW_COUNT = 200;
+export const MAX_COLUMN_COUNT = 1000;
+
+export function getCell(row: Row, column: Column): unknown {
+  return (row as Record<Column['key'], unknown>)[column.key];
+}
+
+export function isBlankCell(cell: unknown): boolean {
+  return cell === undefined || cell === null || (typeof cell === 'string' && cell.trim() === '');
+}
+
+export function isJsonObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null && !Array.isArray(value);
+}
+
+export function listSampleValues(table: Table, column: Column): unknown[] {
+  return table.sampleRows.map((row) => getCell(row, column)).filter((cell) => !isBlankCell(cell));
+}
+
+/** `unitName` is a plural noun phrase, such as "rows". */
+export function assertWithinLimit(count: number, limit: number, unitName: string): void {
+  if (count <= limit) return;
+  throw new PayloadTooLargeError(
+    `The upload exceeds the limit of ${limit.toLocaleString('en-US')} ${unitName}. Split it into smaller uploads.`,
+    { limit },
+  );
+}
+
+export function assertRowCount(rowCount: number): void {
+  assertWithinLimit(rowCount, LIMITS.ingestRowCount, 'rows');
+}
+
+/**
+ * Finds the header below any title rows: the first row with the most usable names or, among equals, the most
+ * filled cells. `score` orders candidates in the same way, and is 0 when every row is blank.
+ */
+export function findHeader(rows: unknown[][], scoreHeader: HeaderScorer): { index: number; score: number } {
+  const scores = rows.slice(0, HEADER_SEARCH_ROW_COUNT).map((cells) => {
+    const filledCells = cells.filter((cell) => !isBlankCell(cell)).slice(0, MAX_COLUMN_COUNT);
+    return scoreHeader(filledCells) + filledCells.length / (MAX_COLUMN_COUNT + 1);
+  });
+  const score = Math.max(0, ...scores);
+  return { index: scores.indexOf(score), score };
+}
+
+export function createColumns(headerCells: unknown[]): Column[] {
+  assertWithinLimit(headerCells.length, MAX_COLUMN_COUNT, 'columns');
+  return headerCells.flatMap((cell, index) =>
+    isBlankCell(cell) ? [] : [{ name: String(cell).trim(), key: index }],
+  );
+}
