@@ -1,0 +1,4 @@
+import { serveTasks } from '../workers/taskProcess';
+import { computePlan } from './computePlan';
+
+serveTasks(computePlan);
