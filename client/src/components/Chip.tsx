@@ -13,16 +13,24 @@ interface ChipProps {
   role?: 'radio' | 'checkbox' | 'button';
   isSelected?: boolean;
   icon?: IconName;
+  accessibilityLabel?: string;
 }
 
-export function Chip({ label, onPress, role = 'radio', isSelected = false, icon }: ChipProps) {
+export function Chip({
+  label,
+  onPress,
+  role = 'radio',
+  isSelected = false,
+  icon,
+  accessibilityLabel = label,
+}: ChipProps) {
   const styles = useStyles();
   const tone = isSelected ? 'primary' : 'neutral';
   const leadingIcon = isSelected ? 'check' : icon;
   return (
     <Touchable
       role={role}
-      aria-label={label}
+      aria-label={accessibilityLabel}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selectedChip]}

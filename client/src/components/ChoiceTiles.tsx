@@ -11,10 +11,18 @@ interface ChoiceTilesProps<Value> {
   options: readonly { value: Value; label: string; icon: IconName }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** A row holds fewer tiles when their labels do not fit. */
+  columnCount?: 2 | 3;
 }
 
-/** A single choice among large tiles, two to a row. */
-export function ChoiceTiles<Value>({ label, options, value, onChange }: ChoiceTilesProps<Value>) {
+/** A single choice among large tiles. */
+export function ChoiceTiles<Value>({
+  label,
+  options,
+  value,
+  onChange,
+  columnCount = 2,
+}: ChoiceTilesProps<Value>) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label={label} style={styles.grid}>
@@ -28,7 +36,11 @@ export function ChoiceTiles<Value>({ label, options, value, onChange }: ChoiceTi
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.tile, isSelected && styles.selectedTile]}
+            style={[
+              styles.tile,
+              { minWidth: columnCount === 2 ? '48%' : '31%' },
+              isSelected && styles.selectedTile,
+            ]}
           >
             <Icon name={option.icon} size={22} tone={tone} />
             <AppText variant="label" color={tone} style={styles.label}>
@@ -50,7 +62,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   tile: {
     flexGrow: 1,
-    flexBasis: '40%',
+    maxWidth: '100%',
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,

@@ -1,7 +1,8 @@
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import { useFormatters } from '../hooks/useFormatters';
 import { useNow } from '../hooks/useNow';
-import { useIsConnected } from '../hooks/useServices';
+import { useIsConnected, useUserServices } from '../hooks/useServices';
 import { Banner } from './Banner';
 
 interface OfflineBannerProps {
@@ -27,4 +28,12 @@ export function OfflineBanner({ updatedAt, hasError }: OfflineBannerProps) {
       detail={t('common.lastUpdated', { time: formatRecentTime(updatedAt, now) })}
     />
   );
+}
+
+/** The banner for a screen that shows the container cache. */
+export function ContainerOfflineBanner() {
+  const { containers } = useUserServices();
+  const syncedAt = useStore(containers.store, (state) => state.syncedAt);
+  const hasSyncError = useStore(containers.store, (state) => state.hasSyncError);
+  return syncedAt === null ? null : <OfflineBanner updatedAt={syncedAt} hasError={hasSyncError} />;
 }

@@ -13,6 +13,8 @@ import { createStylesHook } from '../hooks/useTheme';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
+const FULL_HEIGHT_PROPS = { snapPoints: ['100%'], enableDynamicSizing: false };
+
 interface SheetProps {
   title: string;
   subtitle?: string;
@@ -20,6 +22,8 @@ interface SheetProps {
   onClose: () => void;
   /** Disables closing by swipe and by backdrop, so that `onClose` can ask before it discards input. */
   isLocked?: boolean;
+  /** For search results, which would otherwise resize the sheet with each keystroke. */
+  isFullHeight?: boolean;
   children: ReactNode;
 }
 
@@ -28,7 +32,14 @@ interface SheetProps {
  * dismiss() on a closed one blocks every later present(). The children render in a portal, outside the
  * contexts that the screen provides.
  */
-export function Sheet({ title, subtitle, onClose, isLocked = false, children }: SheetProps) {
+export function Sheet({
+  title,
+  subtitle,
+  onClose,
+  isLocked = false,
+  isFullHeight = false,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
@@ -69,6 +80,9 @@ export function Sheet({ title, subtitle, onClose, isLocked = false, children }: 
       // The default hides the children from VoiceOver.
       accessible={false}
       topInset={insets.top + spacing.sm}
+      {...(isFullHeight && FULL_HEIGHT_PROPS)}
+      // The default, `switch`, would reopen a sheet that was still closing when this one opened.
+      stackBehavior="push"
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
       backdropComponent={renderBackdrop}

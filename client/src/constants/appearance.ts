@@ -1,4 +1,4 @@
-import type { ContainerStatus, EventType, ReportType, Stream } from '@fillway/core';
+import type { ContainerStatus, EventType, ReportType, SkipReason, Stream } from '@fillway/core';
 import type { IconName } from '../components/Icon';
 import type { Tone } from './theme';
 
@@ -41,4 +41,13 @@ export const SYNC_APPEARANCE: Record<'pending' | 'synced' | 'failed', Appearance
   pending: { icon: 'upload-cloud', tone: 'warning' },
   synced: { icon: 'check', tone: 'primary' },
   failed: { icon: 'alert-circle', tone: 'danger' },
+};
+
+export const SKIP_REASON_ICONS: Record<SkipReason, IconName> = {
+  blocked: 'slash',
+  no_access: 'lock',
+  not_found: 'help-circle',
+  vehicle_full: 'truck',
+  unsafe: 'alert-triangle',
+  other: 'more-horizontal',
 };

@@ -1,7 +1,7 @@
 import { isSensorOffline } from '@fillway/core';
 import { useStore } from 'zustand';
 import { useFormatters } from './useFormatters';
-import { useServices, useUserServices } from './useServices';
+import { useSensorTimeoutHours, useServices } from './useServices';
 
 interface ReadingAge {
   /** Null when the container has never had a reading. */
@@ -13,16 +13,12 @@ interface ReadingAge {
 /** The caller renders again only when the result changes, not on every clock tick. */
 export function useReadingAge(lastReadingAt: string | null): ReadingAge {
   const { clock } = useServices();
-  const { account } = useUserServices();
   const { formatAge } = useFormatters();
-  const timeoutHours = useStore(account.store, (state) => state.organization?.sensorTimeoutHours);
+  const timeoutHours = useSensorTimeoutHours();
   const ageText = useStore(clock.store, ({ now }) => lastReadingAt && formatAge(lastReadingAt, now));
   const isStale = useStore(
     clock.store,
-    ({ now }) =>
-      lastReadingAt !== null &&
-      timeoutHours !== undefined &&
-      isSensorOffline(lastReadingAt, timeoutHours, now),
+    ({ now }) => lastReadingAt !== null && isSensorOffline(lastReadingAt, timeoutHours, now),
   );
   return { ageText, isStale };
 }

@@ -1,4 +1,4 @@
-import type { User } from '@fillway/core';
+import { DEFAULT_SENSOR_TIMEOUT_HOURS, type User } from '@fillway/core';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { Services, UserServices } from '../services/types';
@@ -21,6 +21,14 @@ export function useUserServices(): UserServices {
 
 export function useUser(): User {
   return useStore(useUserServices().account.store, (state) => state.user);
+}
+
+export function useSensorTimeoutHours(): number {
+  const { account } = useUserServices();
+  return useStore(
+    account.store,
+    (state) => state.organization?.sensorTimeoutHours ?? DEFAULT_SENSOR_TIMEOUT_HOURS,
+  );
 }
 
 export function useIsConnected(): boolean {

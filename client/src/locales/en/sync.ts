@@ -1,1 +1,24 @@
-export const sync = {};
+export const sync = {
+  title: 'Sync',
+  empty: 'Everything has been sent',
+  emptyHint: 'What you record without a connection waits here until it can be sent.',
+  offlineHint: 'Sending resumes by itself.',
+  retryAll: 'Retry all',
+  retryItem: 'Retry: {{title}}',
+  discardItem: 'Discard: {{title}}',
+  discardTitle: 'Discard this item?',
+  discardMessage: 'It will be deleted from this phone and never sent.',
+  pendingCount_one: '{{count}} item waiting to be sent',
+  pendingCount_other: '{{count}} items waiting to be sent',
+  failedCount_one: '{{count}} item could not be sent',
+  failedCount_other: '{{count}} items could not be sent',
+  attempts_one: 'Tried once; it will be tried again',
+  attempts_other: 'Tried {{count}} times; it will be tried again',
+  kind: { collection: 'Collection', skip: 'Skipped stop', report: 'Report', undo: 'Undone collection' },
+  failure: {
+    duplicate: 'Already collected by {{userName}}',
+    unreachable: 'The server could not be reached',
+    server_error: 'The server had a problem',
+    rejected: 'The server refused it: {{message}}',
+  },
+};

@@ -1,3 +1,16 @@
 import type { collection as english } from '../en/collection';
 
-export const collection: typeof english = {};
+export const collection: typeof english = {
+  markCollected: 'Marcar recogido',
+  fillAtPickup: 'Nivel al recoger',
+  fill: { empty: 'Vacío', half: 'Medio', full: 'Lleno' },
+  note: 'Nota (opcional)',
+  discardNote: '¿Descartar tu nota?',
+  synced: '{{label}} recogido',
+  queued: '{{label}} guardado en el teléfono, pendiente de envío',
+  undo: 'Deshacer',
+  undoCollection: 'Deshacer recogida',
+  undoTitle: '¿Deshacer esta recogida?',
+  undoMessage: '{{label}} dejará de constar como recogido.',
+  undone: 'Recogida deshecha',
+};

@@ -1,3 +1,50 @@
 import type { container as english } from '../en/container';
 
-export const container: typeof english = {};
+export const container: typeof english = {
+  title: 'Contenedor',
+  removed: 'Este contenedor ya no figura',
+  removedHint: 'Se ha retirado de la plataforma de sensores.',
+  noReading: 'Aún sin lecturas',
+  readingAge: 'Medido {{age}}',
+  unconfirmed: 'El sensor no ha confirmado la última recogida.',
+  forecast: {
+    hours_one: 'Por vaciar en {{count}} hora aprox.',
+    hours_other: 'Por vaciar en unas {{count}} horas',
+    days: 'Por vaciar en unos {{dayCount}} días',
+  },
+  facts: {
+    capacity: 'Capacidad',
+    distance: 'Distancia',
+    team: 'Zona del equipo',
+    battery: 'Batería',
+    temperature: 'Temperatura',
+  },
+  chart: {
+    title: 'Lecturas recientes',
+    threshold: 'Por vaciar a partir del {{percent}}',
+    empty: 'El sensor aún no ha enviado ninguna lectura.',
+    unavailable: 'No se pudieron cargar las lecturas.',
+    summary_one: 'Una lectura: {{last}}',
+    summary_other: 'Últimas {{count}} lecturas, de {{first}} a {{last}}',
+  },
+  search: {
+    field: 'Nombre o dirección',
+    hint: 'Busca entre todos los contenedores.',
+    noMatch: 'Ningún contenedor coincide.',
+  },
+  openReports: 'Informes abiertos',
+  noOpenReports: 'No hay informes abiertos',
+  reportedAt: 'Ahora en {{location}}',
+  lastCollection: 'Última recogida',
+  neverCollected: 'Aún no consta ninguna recogida',
+  fillAtPickup: { empty: 'estaba vacío', half: 'estaba a medias', full: 'estaba lleno' },
+  skips: 'Omisiones recientes',
+  location: 'Ubicación',
+  mapLabel: 'Mapa de {{label}}',
+  navigate: 'Navegar',
+  navigateTitle: 'Se informó de que este contenedor se ha movido',
+  reportedPosition: 'Posición notificada',
+  registeredPosition: 'Posición registrada',
+  reportProblem: 'Notificar problema',
+  addToRoute: 'Añadir a la ruta',
+};

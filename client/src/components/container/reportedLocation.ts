@@ -1,0 +1,18 @@
+import type { Position, ReportSummary } from '@fillway/core';
+
+export interface AddressedPosition extends Position {
+  address: string | null;
+}
+
+/** Null for a report that is not a relocation. */
+export function getReportLocation({ newLat, newLng, newAddress }: ReportSummary): AddressedPosition | null {
+  return newLat === null || newLng === null ? null : { lat: newLat, lng: newLng, address: newAddress };
+}
+
+/** The new position of the latest relocation among `openReports`. */
+export function findReportedLocation(openReports: readonly ReportSummary[]): AddressedPosition | null {
+  const newestFirst = [...openReports].sort(
+    (first, second) => Date.parse(second.createdAt) - Date.parse(first.createdAt),
+  );
+  return newestFirst.map(getReportLocation).find((location) => location !== null) ?? null;
+}

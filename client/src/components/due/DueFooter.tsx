@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useStore } from 'zustand';
+import { radii, sizes, spacing } from '../../constants/theme';
+import { useRouteCreation } from '../../hooks/useRouteCreation';
+import { useUser, useUserServices } from '../../hooks/useServices';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { IconButton } from '../IconButton';
+
+export function DueFooter() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { role } = useUser();
+  const hasRoute = useStore(useUserServices().route.store, ({ route }) => route !== null);
+  const { canRouteAll, routeAllDue } = useRouteCreation();
+
+  return (
+    <View style={styles.footer}>
+      {role === 'supervisor' && (
+        <IconButton
+          variant="outlined"
+          tone="primary"
+          icon="truck"
+          label={t('due.plans')}
+          onPress={() => navigation.navigate('Plans')}
+          style={styles.plansButton}
+        />
+      )}
+      <View style={styles.routeButtons}>
+        <ButtonRow>
+          <Button
+            size="large"
+            variant={hasRoute ? 'outlined' : 'filled'}
+            icon={hasRoute ? undefined : 'navigation'}
+            label={t('due.routeAll')}
+            isDisabled={!canRouteAll}
+            onPress={routeAllDue}
+          />
+          {hasRoute && (
+            <Button size="large" label={t('due.openRoute')} onPress={() => navigation.navigate('Route')} />
+          )}
+        </ButtonRow>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: { flexDirection: 'row', gap: spacing.sm },
+  plansButton: { width: sizes.mainControl, borderRadius: radii.input },
+  routeButtons: { flex: 1 },
+});
