@@ -14,7 +14,7 @@ const environmentSchema = z.object({
   RETENTION_DAYS: z.coerce.number().int().min(30).optional(),
 });
 
-export const BCRYPT_COST = 11;
+const BCRYPT_COST = 11;
 
 export interface Config {
   port: number;
@@ -32,27 +32,13 @@ export interface Config {
 }
 
 /** The error names each invalid variable and omits its value, which may be a secret. */
-function parseEnvironment<Schema extends z.ZodType>(
-  schema: Schema,
-  environment: NodeJS.Dict<string>,
-): z.output<Schema> {
-  const result = schema.safeParse(environment);
-  if (!result.success) throw new Error(`Invalid configuration:\n${z.prettifyError(result.error)}`);
-  return result.data;
-}
-
-export function loadDataDirectory(environment: NodeJS.Dict<string>): string {
-  return path.resolve(
-    parseEnvironment(environmentSchema.pick({ DATA_DIRECTORY: true }), environment).DATA_DIRECTORY,
-  );
-}
-
 export function loadConfig(environment: NodeJS.Dict<string>): Config {
-  const variables = parseEnvironment(environmentSchema, environment);
+  const { data: variables, error } = environmentSchema.safeParse(environment);
+  if (error !== undefined) throw new Error(`Invalid configuration:\n${z.prettifyError(error)}`);
   return {
     port: variables.PORT,
     host: variables.HOST,
-    dataDirectory: loadDataDirectory(environment),
+    dataDirectory: path.resolve(variables.DATA_DIRECTORY),
     consoleDirectory: path.resolve(import.meta.dirname, '../../admin/dist'),
     jwtSecret: variables.JWT_SECRET,
     bcryptCost: BCRYPT_COST,

@@ -2,6 +2,7 @@ import { HEARTBEAT_INTERVAL_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@fillway/c
 import { failInterruptedPlans } from './models/planModel';
 import { deleteExpiredSessions } from './models/sessionModel';
 import type { PeriodicJob, Task } from './scheduler';
+import { applyRetention } from './services/retentionService';
 import { raiseSensorTimeoutAlerts } from './services/sensorTimeoutService';
 
 /** Run in order before the server listens. */
@@ -21,6 +22,7 @@ export const PERIODIC_JOBS: PeriodicJob[] = [
     intervalMs: HOUR_MS,
     run: ({ database, clock }) => deleteExpiredSessions(database, clock()),
   },
+  { name: 'retention', intervalMs: HOUR_MS, run: applyRetention },
 ];
 
 /** Run in order after the last request, while the database is still open. */

@@ -47,6 +47,7 @@ export const passwordChangeSchema = z.object({
 });
 export type PasswordChange = z.infer<typeof passwordChangeSchema>;
 
+export const ssoConfigQuerySchema = z.object({ email: emailSchema });
 export const ssoConfigSchema = z.object({ issuer: z.url(), clientId: z.string().min(1) });
 export type SsoConfig = z.infer<typeof ssoConfigSchema>;
 

@@ -37,6 +37,7 @@ export const collectionSchema = visitSchema.extend({
 });
 export type Collection = z.infer<typeof collectionSchema>;
 
+export const undoParametersSchema = visitInputSchema.pick({ id: true });
 export const undoInputSchema = z.object({ at: timestampInputSchema });
 export type UndoInput = z.infer<typeof undoInputSchema>;
 

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { eventTypeSchema } from './alert';
-import { idSchema, timestampSchema } from './common';
+import { idSchema, pageQuerySchema, timestampSchema } from './common';
 import { REPORT_STATUSES, REPORT_TYPES } from './report';
 
 const containerFields = { containerId: idSchema, containerLabel: z.string() };
@@ -43,6 +43,17 @@ export const notificationSchema = z
   .object({ id: z.int(), at: timestampSchema })
   .and(notificationContentSchema);
 export type PushNotification = z.infer<typeof notificationSchema>;
+
+export const notificationQuerySchema = pageQuerySchema.extend({
+  afterId: z.coerce.number().int().min(0).default(0),
+});
+
+export const notificationPageSchema = z.object({
+  items: z.array(notificationSchema),
+  nextCursor: z.string().nullable(),
+  /** The cursor for a phone whose own is null or higher. */
+  lastId: z.int(),
+});
 
 export const deviceInputSchema = z.object({
   token: z.string().min(1).max(200),

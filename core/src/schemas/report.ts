@@ -21,22 +21,26 @@ export const descriptionSchema = z
   .min(LIMITS.minDescriptionLength)
   .max(LIMITS.descriptionLength);
 
-/** Sent as multipart text fields; a null field is omitted. */
-export const reportInputSchema = z
+/** The fields that the user enters. */
+export const reportContentSchema = z
   .object({
-    id: z.guid(),
-    containerId: idSchema,
     type: z.enum(REPORT_TYPES),
     description: descriptionSchema,
-    createdAt: timestampInputSchema,
     newLat: latitudeSchema.nullable().default(null),
     newLng: longitudeSchema.nullable().default(null),
-    isDistanceConfirmed: z.boolean().default(false),
   })
   .refine(({ type, newLat, newLng }) => type !== 'relocated' || (newLat !== null && newLng !== null), {
     path: ['newLat'],
     message: 'Expected newLat and newLng for type relocated',
   });
+
+/** Sent as multipart text fields; a null field is omitted. */
+export const reportInputSchema = reportContentSchema.safeExtend({
+  id: z.guid(),
+  containerId: idSchema,
+  createdAt: timestampInputSchema,
+  isDistanceConfirmed: z.boolean().default(false),
+});
 export type ReportInput = z.infer<typeof reportInputSchema>;
 
 export const reportSummarySchema = z.object({

@@ -7,9 +7,9 @@ import {
 import type { Request, Response } from 'express';
 import type { RequestContext } from '../context';
 import { runTransaction } from '../database/transaction';
-import { confirmCollectionsFromHistory } from '../models/collectionModel';
 import { getContainer, overrideDueThreshold } from '../models/containerModel';
 import { parseInput } from '../parseInput';
+import { applyStoredReadings } from '../services/collectionService';
 import { serializeContainerPage, touchContainers } from '../services/containerSyncService';
 
 export function getContainers(request: Request, response: Response): void {
@@ -31,7 +31,7 @@ function changeThresholds(
   runTransaction(context, () => {
     for (const id of containerIds) {
       overrideDueThreshold(database, orgId, id, dueThresholdPct);
-      confirmCollectionsFromHistory(database, id);
+      applyStoredReadings(database, id);
     }
     touchContainers(context, orgId, containerIds);
   });

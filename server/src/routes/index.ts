@@ -3,13 +3,17 @@ import type { Config } from '../config';
 import { authenticateRequest } from '../middleware/authentication';
 import { restrictIngestAccess } from '../middleware/authorization';
 import { parseDefaultBody } from '../middleware/jsonBody';
+import { accountRoutes } from './accountRoutes';
+import { collectionRoutes } from './collectionRoutes';
 import { createConsoleRoutes } from './consoleRoutes';
 import { containerRoutes } from './containerRoutes';
 import { geocodeRoutes } from './geocodeRoutes';
 import { importRoutes } from './importRoutes';
 import { fleetRoutes } from './fleetRoutes';
 import { planRoutes } from './planRoutes';
+import { organizationRoutes } from './organizationRoutes';
 import { createPublicRoutes } from './publicRoutes';
+import { reportRoutes } from './reportRoutes';
 import { webhookRoutes } from './webhookRoutes';
 import { statisticsRoutes } from './statisticsRoutes';
 import { readingRoutes } from './readingRoutes';
@@ -35,5 +39,6 @@ export function createRouter(config: Config): Router {
   router.use(alertRoutes);
   router.use(readingRoutes);
   router.use(statisticsRoutes);
+  router.use(collectionRoutes, reportRoutes, accountRoutes, organizationRoutes);
   return router;
 }

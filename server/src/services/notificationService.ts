@@ -1,5 +1,5 @@
 import type { NotificationContent } from '@fillway/core';
-import type { AppContext } from '../context';
+import type { AppContext, UserContext } from '../context';
 import { insertNotifications } from '../models/notificationModel';
 
 /** Stores one notification for each distinct user. Call it inside runTransaction, which pushes them. */
@@ -9,4 +9,14 @@ export function notifyUsers(
   content: NotificationContent,
 ): void {
   insertNotifications(database, new Set(userIds), content, clock());
+}
+
+/** Like notifyUsers, but omits the user who caused the notification. */
+export function notifyOtherUsers(
+  context: UserContext,
+  userIds: string[],
+  content: NotificationContent,
+): void {
+  const otherUserIds = userIds.filter((userId) => userId !== context.user.id);
+  notifyUsers(context, otherUserIds, content);
 }

@@ -1,11 +1,17 @@
+import { createHmac } from 'node:crypto';
 import bcrypt from 'bcrypt';
 import pLimit from 'p-limit';
 
 // bcrypt shares the four libuv threads with zlib, sharp and file reads, which must not queue behind sign-ins.
 const limitConcurrency = pLimit(2);
 
+/** bcrypt ignores input after 72 bytes, which a password with multi-byte characters can exceed. */
+function digestPassword(password: string): string {
+  return createHmac('sha256', 'fillway-password').update(password).digest('base64');
+}
+
 export function hashPassword(password: string, cost: number): Promise<string> {
-  return limitConcurrency(() => bcrypt.hash(password, cost));
+  return limitConcurrency(() => bcrypt.hash(digestPassword(password), cost));
 }
 
 /** Takes equally long when `passwordHash` is undefined, so the response time reveals no account. */
@@ -14,7 +20,9 @@ export async function verifyPassword(
   passwordHash: string | undefined,
   cost: number,
 ): Promise<boolean> {
-  if (passwordHash !== undefined) return limitConcurrency(() => bcrypt.compare(password, passwordHash));
-  await hashPassword(password, cost);
-  return false;
+  if (passwordHash === undefined) {
+    await hashPassword(password, cost);
+    return false;
+  }
+  return limitConcurrency(() => bcrypt.compare(digestPassword(password), passwordHash));
 }

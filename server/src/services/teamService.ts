@@ -4,6 +4,7 @@ import type { AppContext } from '../context';
 import { createId } from '../database/ids';
 import { runTransaction } from '../database/transaction';
 import { ConflictError } from '../errors';
+import { listRuleNamesByTeam } from '../models/alertRuleModel';
 import { listContainerSummaries, updateContainerTeam } from '../models/containerModel';
 import {
   deleteTeam,
@@ -80,6 +81,12 @@ export async function changeTeam(
 export async function removeTeam(context: AppContext, orgId: string, id: string): Promise<void> {
   const team = getTeam(context.database, orgId, id);
   if (team.isDefault) throw new ConflictError(`"${team.name}" is the default team and cannot be deleted`);
+  const ruleNames = listRuleNamesByTeam(context.database, orgId, id);
+  if (ruleNames.length > 0) {
+    throw new ConflictError(`First change the alert rules that use "${team.name}": ${ruleNames.join(', ')}`, {
+      ruleNames,
+    });
+  }
   await changeTeam(context, orgId, id, { zonePolygon: null });
   runTransaction(context, () => deleteTeam(context.database, orgId, id));
 }

@@ -1,5 +1,4 @@
 import type { Container, Organization, Team, User } from '@fillway/core';
-import bcrypt from 'bcrypt';
 import type { AppContext } from '../../src/context';
 import { prepareStatement } from '../../src/database/connection';
 import { createId } from '../../src/database/ids';
@@ -11,7 +10,8 @@ import { issueUpdatedAt } from '../../src/services/containerSyncService';
 
 export const TEST_PASSWORD = 'correct horse battery';
 export const TEST_BCRYPT_COST = 4;
-const TEST_PASSWORD_HASH = bcrypt.hashSync(TEST_PASSWORD, TEST_BCRYPT_COST);
+/** A result of hashPassword(TEST_PASSWORD, TEST_BCRYPT_COST), which keeps seeding synchronous. */
+const TEST_PASSWORD_HASH = '$2b$04$HILm92tzDTf98CzD1SKg.ep30UU1gwQqlbwPe6W5GyjiZg9zDPzbe';
 
 export type ContainerSeed = Partial<Container> & {
   emptyDistanceMm?: number | null;

@@ -58,3 +58,9 @@ CREATE TABLE sso_configs (
   issuer TEXT NOT NULL,
   client_id TEXT NOT NULL
 ) STRICT;
+
+-- An ID token signs in once. Its row can be deleted when the token has expired.
+CREATE TABLE used_id_tokens (
+  claims_hash TEXT PRIMARY KEY,
+  expires_at TEXT NOT NULL
+) STRICT, WITHOUT ROWID;

@@ -9,7 +9,7 @@ CREATE TABLE collections (
   note TEXT,
   confirmed_at TEXT,
   undone_at TEXT,
-  PRIMARY KEY (org_id, id)
+  PRIMARY KEY (id, org_id)
 ) STRICT;
 
 CREATE INDEX collections_by_time ON collections (org_id, at, id);
@@ -60,7 +60,7 @@ CREATE TABLE reports (
 
 CREATE INDEX reports_by_time ON reports (org_id, created_at, id);
 CREATE INDEX reports_by_status ON reports (org_id, status, created_at, id);
-CREATE INDEX reports_by_author ON reports (user_id, created_at, id);
+CREATE INDEX reports_by_author ON reports (org_id, user_id, created_at, id);
 CREATE INDEX reports_by_container ON reports (container_id, status);
 
 CREATE TABLE report_photos (
