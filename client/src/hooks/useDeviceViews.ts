@@ -12,11 +12,23 @@ export interface CameraViewProps {
   onError: () => void;
 }
 
+export interface PhotoSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+/** The view fills its parent. */
+export interface PhotoViewProps {
+  source: PhotoSource;
+  resizeMode: 'cover' | 'contain';
+}
+
 /** Views backed by native code. The entry point passes them to `App`. */
 export interface DeviceViews {
   /** Null when the build has no map key. */
   MapView: ComponentType<MapViewProps> | null;
   CameraView: ComponentType<CameraViewProps>;
+  PhotoView: ComponentType<PhotoViewProps>;
 }
 
 export const DeviceViewsContext = createContext<DeviceViews | null>(null);

@@ -15,6 +15,7 @@ const MAX_ZOOM = 22;
 
 interface MapContainer extends Position {
   stream: Stream;
+  status: ContainerStatus;
 }
 
 export interface ContainerCluster<Item> extends Position {
@@ -22,9 +23,15 @@ export interface ContainerCluster<Item> extends Position {
   status: SummaryStatus;
 }
 
-export type AreaCounts = Record<SummaryStatus | Stream, number>;
+export type MapFilter = SummaryStatus | Stream;
+export type AreaCounts = Record<MapFilter, number>;
 
-export interface Viewport {
+export interface VisibleArea<Item> {
+  clusters: ContainerCluster<Item>[];
+  counts: AreaCounts;
+}
+
+interface Viewport {
   bounds: MapBounds;
   widthPx: number;
 }
@@ -75,11 +82,10 @@ function mergeCells<Item extends MapContainer>(
  * every container at every zoom blocks a runtime without a JIT after each sync.
  */
 export function clusterContainers<Item extends MapContainer>(
-  containers: Iterable<Item>,
+  containers: readonly Item[],
   viewport: Viewport,
-  getStatus: (container: Item) => ContainerStatus,
-  filter: keyof AreaCounts | null = null,
-): { clusters: ContainerCluster<Item>[]; counts: AreaCounts } {
+  filter: MapFilter | null = null,
+): VisibleArea<Item> {
   const { south, west, north, east } = viewport.bounds;
   const zoom = computeZoom(viewport);
   const columnCount = (TILE_SIZE_PX * 2 ** zoom) / CELL_SIZE_PX;
@@ -90,8 +96,7 @@ export function clusterContainers<Item extends MapContainer>(
   for (const container of containers) {
     const { lat, lng } = container;
     if (lat < south || lat > north || lng < west || lng > east) continue;
-    const containerStatus = getStatus(container);
-    const status = containerStatus === 'collected' ? 'ok' : containerStatus;
+    const status = container.status === 'collected' ? 'ok' : container.status;
     counts[status] += 1;
     counts[container.stream] += 1;
     if (filter !== null && filter !== status && filter !== container.stream) continue;

@@ -1,1 +1,41 @@
-export const reports = {};
+export const reports = {
+  title: 'Reports',
+  detailTitle: 'Report',
+  filter: 'Status',
+  status: {
+    open: 'Open',
+    resolved: 'Resolved',
+    rejected: 'Rejected',
+  },
+  emptyTitle: {
+    all: 'No reports yet',
+    open: 'No open reports',
+    resolved: 'No resolved reports',
+    rejected: 'No rejected reports',
+  },
+  emptyMessage: 'To report a damaged or moved container, open it from Due or Map.',
+  photo: 'Photo {{photoNumber}}',
+  photoCount_one: '{{count}} photo',
+  photoCount_other: '{{count}} photos',
+  newPosition: 'New position',
+  distanceMoved: '{{distance}} from its registered position',
+  resolve: 'Resolve',
+  reject: 'Reject',
+  review: {
+    resolved: {
+      title: 'Resolve report',
+      done: 'Report resolved',
+      outcome: 'Resolved by {{reviewerName}}',
+    },
+    rejected: {
+      title: 'Reject report',
+      done: 'Report rejected',
+      outcome: 'Rejected by {{reviewerName}}',
+    },
+  },
+  movesContainer: 'This moves the container to the new position.',
+  note: 'Note (optional)',
+  noteHint: '{{userName}} will see your decision and this note.',
+  discardNote: 'Discard your note?',
+  reviewOffline: 'Reviewing a report needs a connection.',
+};

@@ -1,1 +1,47 @@
-export const settings = {};
+export const settings = {
+  title: 'Settings',
+  role: {
+    collector: 'Collector',
+    supervisor: 'Supervisor',
+  },
+  plansHint: 'Plan routes and follow crews',
+  unsentCount_one: '{{count}} item not sent yet',
+  unsentCount_other: '{{count}} items not sent yet',
+  notifications: 'Notifications',
+  notificationsOn: 'Allowed',
+  notificationsOff: 'Not allowed',
+  notificationsOnHint: 'Off shift, they may arrive late.',
+  notificationsOffHint: 'Alerts still appear in the Alerts tab.',
+  allowNotifications: 'Allow',
+  units: 'Units',
+  unitSystem: {
+    metric: 'Metric',
+    us: 'US',
+  },
+  unitExamples: {
+    metric: 'km, L, °C',
+    us: 'mi, gal, °F',
+  },
+  navigation: 'Navigation app',
+  navigationApp: {
+    google: 'Google Maps',
+    apple: 'Apple Maps',
+    waze: 'Waze',
+    other: 'Other',
+  },
+  changePassword: 'Change password',
+  currentPassword: 'Current password',
+  currentPasswordRequired: 'Enter your current password.',
+  currentPasswordWrong: 'This is not your current password.',
+  newPassword: 'New password',
+  newPasswordHint: 'At least {{min}} characters. Your other devices will be signed out.',
+  newPasswordInvalid: 'Use {{min}} to {{max}} characters.',
+  passwordOffline: 'Changing your password needs a connection.',
+  passwordChanged: 'Password changed',
+  signOut: 'Sign out',
+  signOutTitle: 'Sign out?',
+  signOutMessage: 'You will need a connection to sign in again.',
+  signOutQueued_one: '{{count}} item has not been sent. It stays on this phone until you sign in here again.',
+  signOutQueued_other:
+    '{{count}} items have not been sent. They stay on this phone until you sign in here again.',
+};

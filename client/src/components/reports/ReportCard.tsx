@@ -1,0 +1,74 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { REPORT_TYPE_APPEARANCE } from '../../constants/appearance';
+import { spacing } from '../../constants/theme';
+import { useFailureMessage } from '../../hooks/useFailureMessage';
+import { useFormatters } from '../../hooks/useFormatters';
+import { useNow } from '../../hooks/useNow';
+import { useQueueActions } from '../../hooks/useQueueActions';
+import type { ReportEntry } from '../../hooks/useReports';
+import { isRetryable } from '../../stores/queueStore';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { ButtonRow } from '../ButtonRow';
+import { Card } from '../Card';
+import { CardHeader } from '../CardHeader';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
+import { ReportBadges } from './ReportBadges';
+
+interface ReportCardProps {
+  report: ReportEntry;
+  /** Makes the card a list row, with a shortened description. */
+  onPress?: () => void;
+  onDiscarded?: () => void;
+}
+
+export function ReportCard({ report, onPress, onDiscarded }: ReportCardProps) {
+  const { t } = useTranslation();
+  const { formatAge } = useFormatters();
+  const now = useNow();
+  const getFailureMessage = useFailureMessage();
+  const { retryItem, discardItem } = useQueueActions();
+  const { queueItem } = report;
+
+  async function discardReport() {
+    if (await discardItem(report.id)) onDiscarded?.();
+  }
+
+  const summary = (
+    <>
+      <CardHeader
+        leading={<IconTile {...REPORT_TYPE_APPEARANCE[report.type]} />}
+        title={`${t(`common.reportType.${report.type}`)} · ${report.containerLabel}`}
+        subtitle={`${report.userName} · ${formatAge(report.createdAt, now)}`}
+      />
+      <AppText numberOfLines={onPress && 2}>{report.description}</AppText>
+      <ReportBadges report={report} />
+    </>
+  );
+
+  if (!queueItem?.failure) return <Card onPress={onPress}>{summary}</Card>;
+  return (
+    <Card>
+      {onPress ? (
+        <Touchable onPress={onPress} style={styles.summary}>
+          {summary}
+        </Touchable>
+      ) : (
+        summary
+      )}
+      <AppText variant="label" color="danger">
+        {getFailureMessage(queueItem.failure)}
+      </AppText>
+      <ButtonRow>
+        <Button variant="outlined" tone="danger" label={t('common.discard')} onPress={discardReport} />
+        {isRetryable(queueItem) && (
+          <Button variant="tinted" label={t('common.retry')} onPress={() => retryItem(report.id)} />
+        )}
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: spacing.md } });
