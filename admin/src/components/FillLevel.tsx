@@ -1,0 +1,16 @@
+import type { Container } from '@fillway/core';
+import { ACCENT_COLORS } from '../constants/colors';
+import { STATUS_DISPLAYS } from '../constants/displays';
+import { formatPercent } from '../utils/format';
+
+export function FillLevel({ container: { fillPct, status } }: { container: Container }) {
+  if (fillPct === null) return <span className="muted">No reading</span>;
+  return (
+    <span className="fill-level">
+      <span className="bar">
+        <span style={{ width: `${fillPct}%`, background: ACCENT_COLORS[STATUS_DISPLAYS[status].tone] }} />
+      </span>
+      {formatPercent(fillPct)}
+    </span>
+  );
+}

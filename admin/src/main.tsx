@@ -1,0 +1,28 @@
+import 'leaflet/dist/leaflet.css';
+import './styles/base.css';
+import './styles/controls.css';
+import './styles/lists.css';
+import './styles/surfaces.css';
+import './utils/validationConfig';
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StrictMode } from 'react';
+import { createRoot } from 'react-dom/client';
+import ReactModal from 'react-modal';
+import { BrowserRouter } from 'react-router-dom';
+import { ToastContainer } from 'react-toastify';
+import { queryClient } from './api/queryClient';
+import { App } from './App';
+
+const rootElement = document.getElementById('root')!;
+ReactModal.setAppElement(rootElement);
+
+createRoot(rootElement).render(
+  <StrictMode>
+    <QueryClientProvider client={queryClient}>
+      <BrowserRouter basename={import.meta.env.BASE_URL}>
+        <App />
+        <ToastContainer position="bottom-right" hideProgressBar limit={3} />
+      </BrowserRouter>
+    </QueryClientProvider>
+  </StrictMode>,
+);

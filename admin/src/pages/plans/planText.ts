@@ -1,0 +1,21 @@
+import type { Plan, PlanRoute, PlanStop, PlanSummary } from '@fillway/core';
+import { formatPercent, NO_VALUE } from '../../utils/format';
+
+export const UNASSIGNED_REASON_LABELS: Record<Plan['unassignedContainers'][number]['reason'], string> = {
+  no_vehicle: 'No chosen vehicle collects its stream',
+  no_disposal_site: 'No disposal site accepts its stream',
+  over_capacity: 'It holds more than any vehicle',
+  shift_full: 'The shifts are full',
+  off_road_network: 'No road reaches it',
+};
+
+export function listContainerStops({ stops }: PlanRoute): PlanStop[] {
+  return stops.filter(({ kind }) => kind === 'container');
+}
+
+/** Compares the driving time with that of the nearest-neighbour baseline. */
+export function describeSaving({ drivingSeconds, baselineDrivingSeconds }: PlanSummary): string {
+  if (!drivingSeconds || !baselineDrivingSeconds) return NO_VALUE;
+  const savingPct = 100 * (1 - drivingSeconds / baselineDrivingSeconds);
+  return `${formatPercent(Math.abs(savingPct))} ${savingPct < 0 ? 'more' : 'less'}`;
+}

@@ -1,0 +1,4 @@
+.two-columns.settings {
+  align-items: start;
+  max-width: 1200px;
+}
