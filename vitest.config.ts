@@ -5,6 +5,8 @@ export default defineConfig({
   test: {
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    // No test mocks a module, so files can share a worker and load the server's dependencies once.
+    isolate: false,
     projects: [
       { extends: true, test: { name: 'core', include: ['core/tests/**/*.test.ts'] } },
       { extends: true, test: { name: 'server', include: ['server/tests/**/*.test.ts'] } },

@@ -1,0 +1,82 @@
+import { expect, test } from 'vitest';
+import { startSensorScenario } from '../support/sensorScenario';
+
+/** An overflow alert for collectors, then a tilt alert for supervisors. */
+async function startWithAlerts() {
+  const scenario = await startSensorScenario();
+  const overflowRule = await scenario.addRule('overflow', { recipients: ['role:collector'] });
+  await scenario.addRule('tilt');
+  await scenario.reportAt(0, { fillPct: 100 });
+  await scenario.reportAt(60, { tiltDeg: 90 });
+  const [tiltAlert, overflowAlert] = await scenario.listAlerts();
+  return {
+    ...scenario,
+    overflowRule,
+    tiltAlert,
+    overflowAlert,
+    collector: await scenario.server.signIn('collector'),
+  };
+}
+
+test('a supervisor sees every alert, newest first', async () => {
+  const scenario = await startWithAlerts();
+  expect(await scenario.listAlerts()).toMatchObject([{ eventType: 'tilt' }, { eventType: 'overflow' }]);
+});
+
+test('a collector sees only the alerts addressed to them', async () => {
+  const scenario = await startWithAlerts();
+  expect(await scenario.listAlerts(scenario.collector)).toMatchObject([{ eventType: 'overflow' }]);
+});
+
+test("a collector cannot mark another user's alert read", async () => {
+  const { collector, tiltAlert } = await startWithAlerts();
+  expect((await collector.patch(`/alerts/${tiltAlert.id}/read`)).status).toBe(404);
+});
+
+test('marking an alert read lowers the unread count', async () => {
+  const { supervisor, tiltAlert } = await startWithAlerts();
+  await supervisor.patch(`/alerts/${tiltAlert.id}/read`);
+  expect((await supervisor.get('/alerts')).body).toMatchObject({
+    unreadCount: 1,
+    items: [{ read: true }, { read: false }],
+  });
+});
+
+test('an alert that one user has read stays unread for another', async () => {
+  const scenario = await startWithAlerts();
+  await scenario.supervisor.patch(`/alerts/${scenario.overflowAlert.id}/read`);
+  expect(await scenario.listAlerts(scenario.collector)).toMatchObject([{ read: false }]);
+});
+
+test('marking all read leaves later alerts unread', async () => {
+  const scenario = await startWithAlerts();
+  await scenario.supervisor.post('/alerts/read-all').expect(204);
+  await scenario.addRule('rodent');
+  await scenario.reportAt(120, { rodentEvent: true });
+  expect((await scenario.supervisor.get('/alerts')).body).toMatchObject({
+    unreadCount: 1,
+    items: [{ read: false }, { read: true }, { read: true }],
+  });
+});
+
+test('filters by event type', async () => {
+  const { supervisor } = await startWithAlerts();
+  expect((await supervisor.get('/alerts?eventType=overflow')).body.items).toMatchObject([
+    { eventType: 'overflow' },
+  ]);
+});
+
+test('continues after a cursor', async () => {
+  const { supervisor } = await startWithAlerts();
+  const { nextCursor: cursor } = (await supervisor.get('/alerts?limit=1')).body;
+  expect((await supervisor.get('/alerts').query({ cursor })).body).toMatchObject({
+    items: [{ eventType: 'overflow' }],
+    nextCursor: null,
+  });
+});
+
+test('keeps the alerts of a deleted rule', async () => {
+  const scenario = await startWithAlerts();
+  await scenario.supervisor.delete(`/alert-rules/${scenario.overflowRule.id}`).expect(204);
+  expect(await scenario.listAlerts()).toHaveLength(2);
+});
