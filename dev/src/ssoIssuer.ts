@@ -2,7 +2,7 @@ import { generateKeyPairSync, randomUUID, type KeyObject } from 'node:crypto';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import express, { type Express } from 'express';
-import Provider, { type Configuration } from 'oidc-provider';
+import Provider, { type Adapter, type AdapterPayload, type Configuration } from 'oidc-provider';
 
 const CLIENT_ID = 'fillway';
 const LIFETIME_SECONDS = 600;
@@ -24,7 +24,7 @@ const SIGN_IN_PAGE = `<!doctype html>
 </html>`;
 
 interface SsoIssuerOptions {
-  /** For a phone, `fillway://sso`. */
+  /** For a phone, `org.fillway.app://sso`. */
   redirectUris: string[];
   port?: number;
 }
@@ -36,8 +36,25 @@ export interface SsoIssuer {
   close(): Promise<void>;
 }
 
+/** Stores one kind of record, such as sessions or codes. The provider checks their expiry itself. */
+function createMemoryAdapter(): Adapter {
+  const records = new Map<string, AdapterPayload>();
+  return {
+    upsert: async (id, record) => void records.set(id, record),
+    find: async (id) => records.get(id),
+    findByUid: async (uid) => [...records.values()].find((record) => record.uid === uid),
+    findByUserCode: async (userCode) => [...records.values()].find((record) => record.userCode === userCode),
+    consume: async (id) => void records.set(id, { ...records.get(id), consumed: true }),
+    destroy: async (id) => void records.delete(id),
+    async revokeByGrantId(grantId) {
+      for (const [id, record] of records) if (record.grantId === grantId) records.delete(id);
+    },
+  };
+}
+
 function buildConfiguration(redirectUris: string[], signingKey: KeyObject): Configuration {
   return {
+    adapter: createMemoryAdapter,
     clients: [
       {
         client_id: CLIENT_ID,
