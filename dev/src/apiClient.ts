@@ -4,12 +4,12 @@ export interface ApiClient {
   token: string;
   get<Result>(path: string): Promise<Result>;
   post<Result>(path: string, body?: object): Promise<Result>;
-  postFile<Result>(path: string, content: Blob): Promise<Result>;
+  postFile<Result>(path: string, content: Blob | FormData): Promise<Result>;
 }
 
 /** A client for scripts. Every request rejects unless the response is 2xx. */
 export function createApiClient(apiUrl: string, token: string): ApiClient {
-  async function sendRequest<Result>(method: string, path: string, body?: Blob): Promise<Result> {
+  async function sendRequest<Result>(method: string, path: string, body?: Blob | FormData): Promise<Result> {
     const response = await fetch(apiUrl + path, {
       method,
       body,

@@ -23,6 +23,8 @@ interface TestServerOptions {
   logger?: Logger;
   /** Stores the database in config.dataDirectory instead of memory. */
   isOnDisk?: boolean;
+  /** The domain of the seeded users; by default city.example. */
+  emailDomain?: string;
 }
 
 /** A supertest agent that sends `token` with every request. */
@@ -49,7 +51,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     await server.close();
     database.close();
   });
-  const organization = seedOrganization(server.context, { emailDomain: 'city.example' });
+  const organization = seedOrganization(server.context, {
+    emailDomain: options.emailDomain ?? 'city.example',
+  });
 
   return {
     ...organization,
