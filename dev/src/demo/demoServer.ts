@@ -8,12 +8,18 @@ import { loadConfig } from '../../../server/src/config';
 import { createServer } from '../../../server/src/createServer';
 import { openDatabase } from '../../../server/src/database/connection';
 import { createLogger } from '../../../server/src/logger';
+import { listOrganizations } from '../../../server/src/models/organizationModel';
+import { configureSso } from '../../../server/src/services/ssoService';
 import { createApiClient } from '../apiClient';
+import { startSsoIssuer } from '../ssoIssuer';
+import { DEMO_EMAIL_DOMAIN } from './demoLogins';
 import { seedCity } from './seedCity';
 import type { InventoryFiles } from './seedInventory';
 import { runSimulator } from './simulator';
 
 const DEMO_BCRYPT_COST = 4;
+/** The phone and the browser preview. A loopback URI matches every port. */
+const SSO_REDIRECT_URIS = ['org.fillway.app://sso', 'http://localhost/', 'http://127.0.0.1/'];
 
 export interface DemoServerOptions {
   /** 0 takes a free port. */
@@ -52,6 +58,10 @@ export async function startDemoServer({
   const url = await server.listen();
   const city = await seedCity(server.context, url, center, files);
 
+  const [{ id: orgId }] = listOrganizations(database);
+  const { issuer, clientId, close: closeIssuer } = await startSsoIssuer({ redirectUris: SSO_REDIRECT_URIS });
+  configureSso(server.context, { orgId, issuer, clientId }, [DEMO_EMAIL_DOMAIN]);
+
   const abortController = new AbortController();
   const simulation = runSimulator({
     ...city,
@@ -66,6 +76,7 @@ export async function startDemoServer({
     async close() {
       abortController.abort();
       await simulation;
+      await closeIssuer();
       await server.close();
       database.close();
       await rm(dataDirectory, { recursive: true });
