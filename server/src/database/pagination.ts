@@ -30,6 +30,12 @@ export function decodeCursor(cursor: string, keyLength: number): (string | numbe
   }
 }
 
+/** `rows` were selected with `limit + 1`: the extra row shows that another page follows. */
+export function buildPage<Row>(rows: Row[], limit: number, getKey: (row: Row) => unknown[]): Page<Row> {
+  if (rows.length <= limit) return { items: rows, nextCursor: null };
+  return { items: rows.slice(0, limit), nextCursor: encodeCursor(getKey(rows[limit - 1])) };
+}
+
 /** Keyset pagination: the cost of a page is independent of its offset, and inserts shift no rows. */
 export function queryPage<Row>(
   database: Database,
@@ -42,14 +48,9 @@ export function queryPage<Row>(
   const condition = cursor === undefined ? '' : `WHERE (${keyColumns.join()}) ${operator} (${placeholders})`;
   const order = keyColumns.map((column) => `${column} ${direction}`).join();
 
-  // The extra row shows whether another page follows.
   const pageSql = `SELECT * FROM (${sql}) ${condition} ORDER BY ${order} LIMIT ? + 1`;
   const rows = prepareStatement<Row>(database, pageSql).all(parameters, ...cursorKey, limit);
-  if (rows.length <= limit) return { items: rows, nextCursor: null };
-  return {
-    items: rows.slice(0, limit),
-    nextCursor: encodeCursor(keyColumns.map((column) => rows[limit - 1][column])),
-  };
+  return buildPage(rows, limit, (row) => keyColumns.map((column) => row[column]));
 }
 
 export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {

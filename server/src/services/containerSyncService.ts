@@ -1,28 +1,34 @@
-import { computeStatus, type Container, type ContainerQuery } from '@fillway/core';
+import {
+  computeStatus,
+  type Container,
+  type ContainerPage,
+  type ContainerQuery,
+  type StatusFacts,
+} from '@fillway/core';
 import { LRUCache } from 'lru-cache';
 import type { AppContext } from '../context';
 import { listContainers, listContainersByIds } from '../models/containerModel';
 import {
   findLatestUpdatedAt,
-  listChangedVersions,
+  listContainerVersions,
   setUpdatedAt,
   type ContainerVersion,
 } from '../models/containerSyncModel';
 import { getOrganization } from '../models/organizationModel';
 
 /** Must exceed LIMITS.containerPageSize, so that a page cannot evict its own entries. */
-const CACHED_CONTAINER_COUNT = 15_000;
+const CACHED_CONTAINER_COUNT = 30_000;
 
-interface SerializedContainer {
-  container: Container;
-  json: string;
+interface CacheEntry extends StatusFacts, Pick<Container, 'status' | 'updatedAt'> {
+  /** The container as an array element, with a leading comma. */
+  json: Buffer;
 }
 
 export interface ContainerSyncState {
   /** The latest clock time given out as serverTime. Later changes sort after it, even if the clock steps back. */
   watermarkMs: number;
   /** Every phone of an organisation requests the same changes, so each version is read and serialised once. */
-  cache: LRUCache<string, SerializedContainer>;
+  cache: LRUCache<string, CacheEntry>;
 }
 
 export function createContainerSyncState(): ContainerSyncState {
@@ -52,44 +58,58 @@ export function touchContainers(context: AppContext, orgId: string, ids: string[
   if (ids.length > 0) setUpdatedAt(context.database, orgId, ids, issueUpdatedAt(context, orgId));
 }
 
-/** Afterwards the cache holds each of `versions`, except those of retired containers. */
-function refreshCache(
+function toCacheEntry(container: Container): CacheEntry {
+  const { updatedAt, status, fillPct, isOverflowReported, lastReadingAt, dueThresholdPct, lastCollection } =
+    container;
+  const json = Buffer.from(`,${JSON.stringify(container)}`);
+  return {
+    updatedAt,
+    status,
+    fillPct,
+    isOverflowReported,
+    lastReadingAt,
+    dueThresholdPct,
+    lastCollection,
+    json,
+  };
+}
+
+/** Returns the current entry for each of `versions`, or undefined for a retired container. */
+function loadCacheEntries(
   { database, clock, containerSync: { cache } }: AppContext,
   orgId: string,
   versions: ContainerVersion[],
-): void {
+): (CacheEntry | undefined)[] {
   const now = clock();
   const { sensorTimeoutHours } = getOrganization(database, orgId);
-  const isStale = ({ id, updatedAt }: ContainerVersion): boolean => {
-    const container = cache.get(id)?.container;
-    return (
-      container?.updatedAt !== updatedAt ||
-      container.status !== computeStatus(container, sensorTimeoutHours, now)
-    );
-  };
-  const staleIds = versions.filter(isStale).map(({ id }) => id);
+  const cachedEntries = versions.map(([id, updatedAt]) => {
+    const entry = cache.get(id);
+    const isCurrent =
+      entry?.updatedAt === updatedAt && entry.status === computeStatus(entry, sensorTimeoutHours, now);
+    return isCurrent ? entry : undefined;
+  });
+
+  const staleIds = versions.filter((_, index) => cachedEntries[index] === undefined).map(([id]) => id);
   for (const id of staleIds) cache.delete(id);
   for (const container of listContainersByIds(database, orgId, staleIds, now)) {
-    cache.set(container.id, { container, json: JSON.stringify(container) });
+    cache.set(container.id, toCacheEntry(container));
   }
+  return versions.map(([id], index) => cachedEntries[index] ?? cache.peek(id));
 }
 
-/** Returns a ContainerPage as JSON text. */
-export function serializeContainerPage(context: AppContext, orgId: string, query: ContainerQuery): string {
-  const { database, clock, containerSync } = context;
+/** Returns a ContainerPage as UTF-8 JSON. */
+export function serializeContainerPage(context: AppContext, orgId: string, query: ContainerQuery): Buffer {
   const serverTime = issueServerTime(context, orgId);
-  if (query.updatedSince === undefined) {
-    return JSON.stringify({ ...listContainers(database, orgId, query, clock()), removedIds: [], serverTime });
-  }
+  const { items: versions, nextCursor } = listContainerVersions(context.database, orgId, query);
+  const entries = loadCacheEntries(context, orgId, versions);
+  const removedIds = versions.filter((_, index) => entries[index] === undefined).map(([id]) => id);
+  const items = entries
+    .filter((entry) => entry !== undefined)
+    .map(({ json }, index) => (index === 0 ? json.subarray(1) : json));
 
-  const { items: versions, nextCursor } = listChangedVersions(database, orgId, query.updatedSince, query);
-  refreshCache(context, orgId, versions);
-  const items: string[] = [];
-  const removedIds: string[] = [];
-  for (const { id } of versions) {
-    const entry = containerSync.cache.peek(id);
-    if (entry === undefined) removedIds.push(id);
-    else items.push(entry.json);
-  }
-  return `{"items":[${items.join()}],${JSON.stringify({ nextCursor, removedIds, serverTime }).slice(1)}`;
+  // The items are inserted before the final `]}` of an empty page.
+  const emptyPage = Buffer.from(
+    JSON.stringify({ serverTime, nextCursor, removedIds, items: [] } satisfies ContainerPage),
+  );
+  return Buffer.concat([emptyPage.subarray(0, -2), ...items, emptyPage.subarray(-2)]);
 }
