@@ -1,6 +1,6 @@
 import { Command } from 'commander';
 import dotenv from 'dotenv';
-import { backupCommand } from './commands/backupCommand';
+import { backupCommand, restoreCommand } from './commands/backupCommands';
 import { importRoadsCommand } from './commands/importRoadsCommand';
 import { createOrganizationCommand, listOrganizationsCommand } from './commands/organizationCommands';
 import { resetPasswordCommand } from './commands/resetPasswordCommand';
@@ -16,6 +16,7 @@ const program = new Command('npm run cli --')
   .addCommand(disableSsoCommand)
   .addCommand(resetPasswordCommand)
   .addCommand(backupCommand)
+  .addCommand(restoreCommand)
   .addCommand(importRoadsCommand);
 
 await program.parseAsync().catch((error: Error) => program.error(`error: ${error.message}`));

@@ -27,8 +27,12 @@ export function getDatabaseFile(dataDirectory: string): string {
 }
 
 /** Creates a missing `dataDirectory`, readable only by its owner. */
-export function openDataDirectory(dataDirectory: string): Database {
+export function createDataDirectory(dataDirectory: string): void {
   mkdirSync(dataDirectory, { recursive: true, mode: 0o700 });
+}
+
+export function openDataDirectory(dataDirectory: string): Database {
+  createDataDirectory(dataDirectory);
   return openDatabase(getDatabaseFile(dataDirectory));
 }
 

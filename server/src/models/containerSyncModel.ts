@@ -17,6 +17,10 @@ export function setUpdatedAt(database: Database, orgId: string, ids: string[], u
   for (const id of ids) statement.run(updatedAt, orgId, id);
 }
 
+export function setAllUpdatedAt(database: Database, orgId: string, updatedAt: string): void {
+  prepareStatement(database, 'UPDATE containers SET updated_at = ? WHERE org_id = ?').run(updatedAt, orgId);
+}
+
 // Without INDEXED BY, the planner avoids the sort by scanning the whole organisation in id order.
 const CHANGED_CONTAINERS = 'containers INDEXED BY containers_by_update WHERE updated_at > @updatedSince';
 const ACTIVE_CONTAINERS = 'containers WHERE removed_at IS NULL';
