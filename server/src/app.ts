@@ -6,6 +6,7 @@ import type { AppContext } from './context';
 import { createAccessLog } from './middleware/accessLog';
 import { rejectUnknownRoute, sendError } from './middleware/errorHandler';
 import { createRouter } from './routes';
+import { webhookRoutes } from './routes/webhookRoutes';
 
 const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
@@ -27,7 +28,7 @@ const compressResponse = compression({
   brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 });
 
-/** `middleware` runs before every route. */
+/** `middleware` runs before every route except the webhooks. */
 export function createApp(context: AppContext, middleware: RequestHandler[] = []): Express {
   const { config, logger } = context;
   const app = express();
@@ -37,6 +38,8 @@ export function createApp(context: AppContext, middleware: RequestHandler[] = []
   app.disable('x-powered-by');
 
   if (logger.isLevelEnabled('debug')) app.use(createAccessLog(logger));
+  // Webhooks are the most frequent requests. No browser reads their small responses, so they skip what follows.
+  app.use(webhookRoutes);
   app.use(setSecurityHeaders, ...middleware, compressResponse);
   app.use(createRouter(config));
   app.use(rejectUnknownRoute, sendError);

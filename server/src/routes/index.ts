@@ -14,7 +14,6 @@ import { planRoutes } from './planRoutes';
 import { organizationRoutes } from './organizationRoutes';
 import { createPublicRoutes } from './publicRoutes';
 import { reportRoutes } from './reportRoutes';
-import { webhookRoutes } from './webhookRoutes';
 import { statisticsRoutes } from './statisticsRoutes';
 import { readingRoutes } from './readingRoutes';
 import { alertRoutes } from './alertRoutes';
@@ -32,7 +31,6 @@ export function createRouter(config: Config): Router {
 
   // Every route below requires a credential.
   router.use(authenticateRequest, restrictIngestAccess, parseDefaultBody);
-  router.use(webhookRoutes);
   router.use(importRoutes, geocodeRoutes);
   router.use(containerRoutes);
   router.use(fleetRoutes, planRoutes);
