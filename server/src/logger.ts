@@ -6,8 +6,10 @@ export function serializeError({ name, message, code, stack }: NodeJS.ErrnoExcep
   return { name, message, code, stack };
 }
 
-/** Writes JSON lines to `destination`, by default standard output. */
-export function createLogger(level: Config['logLevel'], destination?: DestinationStream): Logger {
+export function createLogger(
+  level: Config['logLevel'],
+  destination: DestinationStream = process.stdout,
+): Logger {
   return pino(
     { level, timestamp: pino.stdTimeFunctions.isoTime, serializers: { err: serializeError } },
     destination,

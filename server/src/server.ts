@@ -8,6 +8,8 @@ async function runServer(): Promise<void> {
   dotenv.config({ quiet: true });
   const config = loadConfig(process.env);
   const logger = createLogger(config.logLevel);
+  // A log file on a full disk loses lines. Without a listener, the failed write would end the process.
+  process.stdout.on('error', () => {});
   const database = openDataDirectory(config.dataDirectory);
   const server = createServer({ database, clock: () => new Date(), config, logger });
 
