@@ -21,8 +21,6 @@ export interface HttpTransport {
 
 export interface HttpSession {
   token: string;
-  /** Cancels open and later requests. */
-  signal?: AbortSignal;
   onUnauthorized?(): void;
 }
 
@@ -33,7 +31,6 @@ export function createHttpClient(transport: HttpTransport, session?: HttpSession
     adapter: transport.adapter,
     timeout: REQUEST_TIMEOUT_MS,
     headers: session && { Authorization: `Bearer ${session.token}` },
-    signal: session?.signal,
     validateStatus: null,
   });
   client.interceptors.response.use(

@@ -80,6 +80,7 @@ export interface PhotoFiles {
 }
 
 export interface PhotoTools {
+  requestCameraPermission(): Promise<PermissionStatus>;
   /** Resolves to at most `maxCount` URIs, and to none when the user cancels. */
   pickFromGallery(maxCount: number): Promise<string[]>;
   /** Resolves to the URI of a temporary JPEG whose longer side is at most `maxSidePx`. */
@@ -117,6 +118,10 @@ export interface Launcher {
   openSettings(): Promise<void>;
 }
 
+export interface Haptics {
+  playFeedback(type: 'success' | 'warning' | 'selection'): void;
+}
+
 export interface DeviceClock {
   getTimeMs(): number;
   /** Returns the function that cancels the timer. Android does not run timers in the background. */
@@ -126,6 +131,7 @@ export interface DeviceClock {
 /** Everything that needs a device or a network. An entry point passes real adapters or stand-ins. */
 export interface Dependencies {
   platform: 'ios' | 'android';
+  /** `languageCode` is a BCP 47 tag such as es-MX. */
   locale: { languageCode: string; unitSystem: UnitSystem };
   http: HttpTransport;
   push: PushChannel;
@@ -142,7 +148,7 @@ export interface Dependencies {
   launcher: Launcher;
   /** Runs the authorisation-code flow with PKCE. Resolves to null when the user cancels. */
   ssoBrowser: { authorizeUser(config: SsoConfig, email: string): Promise<SsoInput | null> };
-  haptics: { playFeedback(type: 'success' | 'warning'): void };
+  haptics: Haptics;
   clock: DeviceClock;
   createUuid(): string;
 }

@@ -1,5 +1,6 @@
 import type { FillEstimate, LoginInput, Position, SkipReason, TravelTimeSource } from '@fillway/core';
 import type { QueryClient } from '@tanstack/react-query';
+import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import type { UserApi } from '../api/userApi';
 import type { AccountState } from '../stores/accountStore';
@@ -10,7 +11,7 @@ import type { NavigationApp, Preferences } from '../stores/preferenceStore';
 import type { QueueFailure, QueueState } from '../stores/queueStore';
 import type { ReportDraftFields, ReportDraftState } from '../stores/reportDraftStore';
 import type { RouteState, RouteStop } from '../stores/routeStore';
-import type { LocationAccess, LocationFix, PermissionStatus } from './dependencies';
+import type { Haptics, LocationAccess, LocationFix, PermissionStatus } from './dependencies';
 
 /** Screens read a store with zustand's `useStore(store, selector)` and change it only through actions. */
 export type Store<State> = Omit<StoreApi<State>, 'setState'>;
@@ -110,6 +111,7 @@ export interface CollectionService {
 export interface ReportDraftService {
   store: Store<ReportDraftState>;
   updateDraft(containerId: string, changes: Partial<ReportDraftFields>): void;
+  requestCameraPermission(): Promise<PermissionStatus>;
   /** Resizes the camera's photo and moves it to persistent storage. */
   addPhoto(containerId: string, sourceUri: string): Promise<void>;
   addGalleryPhotos(containerId: string): Promise<void>;
@@ -205,6 +207,8 @@ export interface UserServices {
 }
 
 export interface Services {
+  i18n: i18n;
+  haptics: Haptics;
   session: SessionService;
   clock: ClockService;
   device: { store: Store<DeviceState>; openSettings(): Promise<void> };
@@ -212,6 +216,6 @@ export interface Services {
   handleShiftFix(fix: LocationFix): Promise<void>;
   /** The body of the periodic background task. Never rejects. */
   runBackgroundSync(): Promise<void>;
-  /** Stops all timers, listeners and requests and writes nothing further, as when the process ends. */
+  /** Stops all timers and listeners and writes nothing further, as when the process ends. */
   dispose(): void;
 }

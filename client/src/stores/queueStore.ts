@@ -23,6 +23,8 @@ export const queueItemSchema = z
   .object({
     /** Equals `input.id`. */
     id: z.string(),
+    /** Orders the queue; `queuedAt` cannot, because the clock may be corrected. */
+    sequenceNumber: z.int(),
     containerLabel: z.string(),
     queuedAt: z.string(),
     syncState: z.enum(['pending', 'synced', 'failed']),

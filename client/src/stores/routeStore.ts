@@ -10,8 +10,8 @@ const routeStopSchema = positionSchema.extend({
   label: z.string(),
   address: z.string().nullable(),
   stream: streamSchema,
-  /** Only a collection later than this time completes the stop. */
-  baselineAt: z.string().nullable(),
+  /** An earlier collection of the container does not complete the stop. */
+  earliestCollectionMs: z.number(),
 });
 export type RouteStop = z.infer<typeof routeStopSchema>;
 

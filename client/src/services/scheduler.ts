@@ -1,0 +1,66 @@
+import type { DeviceClock } from './dependencies';
+
+export interface Deadline {
+  /** Replaces any earlier schedule. */
+  schedule(delayMs: number): void;
+  cancel(): void;
+}
+
+/**
+ * Android stops timers in the background. Each deadline therefore has a timer and is also compared with the
+ * clock in `runDueDeadlines`, which every socket, location, network and app state event calls.
+ */
+export interface Scheduler {
+  createDeadline(callback: () => void): Deadline;
+  runDueDeadlines(): void;
+  /** Resolves when `promise` settles or after `timeoutMs`, whichever comes first. */
+  waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void>;
+  dispose(): void;
+}
+
+export function createScheduler(clock: DeviceClock): Scheduler {
+  const entries = new Map<Deadline, { dueAtMs: number; run(): void; cancelTimer(): void }>();
+  let isDisposed = false;
+
+  function createDeadline(callback: () => void): Deadline {
+    function run(): void {
+      deadline.cancel();
+      callback();
+    }
+    const deadline: Deadline = {
+      schedule(delayMs) {
+        deadline.cancel();
+        if (isDisposed) return;
+        const cancelTimer = clock.startTimer(run, Math.max(0, delayMs));
+        entries.set(deadline, { dueAtMs: clock.getTimeMs() + delayMs, run, cancelTimer });
+      },
+      cancel() {
+        entries.get(deadline)?.cancelTimer();
+        entries.delete(deadline);
+      },
+    };
+    return deadline;
+  }
+
+  return {
+    createDeadline,
+    runDueDeadlines() {
+      for (const deadline of [...entries.keys()]) {
+        // An earlier callback may have cancelled or rescheduled this deadline.
+        const entry = entries.get(deadline);
+        if (entry !== undefined && entry.dueAtMs <= clock.getTimeMs()) entry.run();
+      }
+    },
+    waitAtMost(promise, timeoutMs) {
+      return new Promise((resolve) => {
+        const timeout = createDeadline(resolve);
+        timeout.schedule(timeoutMs);
+        void Promise.allSettled([promise]).then(timeout.cancel).then(resolve);
+      });
+    },
+    dispose() {
+      isDisposed = true;
+      for (const deadline of [...entries.keys()]) deadline.cancel();
+    },
+  };
+}
