@@ -93,6 +93,20 @@ function findAxisColumns(unusedColumns: UnusedColumns): { x: Column; y: Column }
   return undefined;
 }
 
+/** A GeoJSON geometry outranks lat and lng columns, which outrank any other column of points. */
+function findPointColumn(
+  table: Table,
+  unusedColumns: UnusedColumns,
+  hasDegreeColumns: boolean,
+): Column | undefined {
+  const pointColumns = filterColumnsByValues(table, [...unusedColumns.keys()], parsePoint);
+  const geometryColumn = pointColumns.find(({ name }) => name === 'geometry');
+  if (geometryColumn !== undefined || hasDegreeColumns) return geometryColumn;
+  if (pointColumns.length > 0 || findAxisColumns(unusedColumns)) return pointColumns[0];
+  // Its cells are not points, and using it lets each row's error say so.
+  return findColumnByName(table, unusedColumns, 'position');
+}
+
 export function describeColumns(table: Table): string {
   return `Its columns are: ${table.columns.map(({ name }) => quoteValue(name)).join(', ')}.`;
 }
@@ -123,10 +137,8 @@ export function mapColumns(table: Table, kind: ImportKind, query: ImportQuery): 
   }
 
   if (openFields.has('position') && !query.latColumn && !query.lngColumn) {
-    const pointColumns = filterColumnsByValues(table, [...unusedColumns.keys()], parsePoint);
-    const geometryColumn = pointColumns.find(({ name }) => name === 'geometry');
     const hasDegreeColumns = mapping.has('lat') && mapping.has('lng');
-    assignColumn('position', geometryColumn ?? (hasDegreeColumns ? undefined : pointColumns[0]));
+    assignColumn('position', findPointColumn(table, unusedColumns, hasDegreeColumns));
   }
   if (mapping.has('position')) {
     mapping.delete('lat');

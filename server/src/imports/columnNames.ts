@@ -54,7 +54,7 @@ export const FIELD_QUANTITIES = {
 } as const satisfies Partial<Record<ImportField, Quantity>>;
 export type NumericField = keyof typeof FIELD_QUANTITIES;
 
-function listUnitNames(field: ImportField): string[] {
+export function listUnitNames(field: ImportField): string[] {
   if (field === 'at') return ['utc', 'ms'];
   return field in FIELD_QUANTITIES ? [...UNITS[FIELD_QUANTITIES[field as NumericField]].keys()] : [];
 }

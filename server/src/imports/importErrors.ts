@@ -1,5 +1,5 @@
 import type { ImportField, ImportQuery } from '@fillway/core';
-import { ValidationError } from '../errors';
+import { PayloadTooLargeError, ValidationError } from '../errors';
 
 const MAX_QUOTED_LENGTH = 80;
 
@@ -23,11 +23,23 @@ export class OptionRequiredError extends ValidationError {
   }
 }
 
+/** `unitName` is a plural noun phrase, such as "rows". */
+export class UploadLimitError extends PayloadTooLargeError {
+  constructor(limit: number, unitName: string) {
+    const limitText = `${limit.toLocaleString('en-US')} ${unitName}`;
+    super(`The upload exceeds the limit of ${limitText}. Split it into smaller uploads.`, { limit });
+  }
+}
+
 /** Formats a cell for an error message, in bounded length. */
 export function quoteValue(value: unknown): string {
-  if (value instanceof Date) return 'a date cell';
-  if (Array.isArray(value)) return 'an array';
-  if (typeof value === 'object' && value !== null) return 'an object';
+  if (value instanceof Date) return '(date cell)';
+  if (Array.isArray(value)) return '(array)';
+  if (typeof value === 'object' && value !== null) {
+    return 'type' in value && typeof value.type === 'string'
+      ? `(${quoteValue(value.type)} object)`
+      : '(object)';
+  }
   if (typeof value !== 'string') return String(value);
   return JSON.stringify(value.length > MAX_QUOTED_LENGTH ? `${value.slice(0, MAX_QUOTED_LENGTH)}…` : value);
 }

@@ -1,24 +1,29 @@
 import { once } from 'node:events';
-import type { ImportKind } from '@fillway/core';
+import { type ImportKind, SECOND_MS } from '@fillway/core';
 import pLimit from 'p-limit';
-import { ApiError, PayloadTooLargeError } from '../errors';
+import { ApiError } from '../errors';
 import { startWorker } from '../workers/startWorker';
-import {
-  type ItemsByKind,
-  type ParsedUpload,
-  parseUpload,
-  type Upload,
-  type UploadFormat,
-} from './parseUpload';
+import { UploadLimitError } from './importErrors';
+import { type ItemsByKind, type ParsedUpload, parseUpload, type Upload } from './parseUpload';
 import type { ParseWorkerMessage } from './parseWorker';
 
-/** Up to these sizes, parsing is quicker than starting a thread. A workbook of any size can expand. */
-const MAX_INLINE_BYTES: Record<UploadFormat, number> = { json: 1_500_000, csv: 16_000, xlsx: 0 };
+const MAX_INLINE_FILE_BYTES = 16_000;
+const MAX_INLINE_ITEM_LIST_BYTES = 2_500_000;
+const ITEM_LIST_START_PATTERN = /^\s*\{\s*"items"/;
 const WORKER_HEAP_MEGABYTES = 512;
+const WORKER_TIMEOUT_SECONDS = 300;
 
 /** One worker at a time bounds the memory of the process. */
 const runExclusively = pLimit(1);
 const decoder = new TextDecoder();
+
+/** True when parsing is quicker than starting a thread, whatever the bytes hold. */
+function isSmallUpload({ format, bytes }: Upload): boolean {
+  // A workbook of any size can expand, whereas LIMITS.ingestItemCount bounds the work of an item list.
+  if (format === 'xlsx') return false;
+  const isItemList = format === 'json' && ITEM_LIST_START_PATTERN.test(bytes.toString('latin1', 0, 30));
+  return bytes.length <= (isItemList ? MAX_INLINE_ITEM_LIST_BYTES : MAX_INLINE_FILE_BYTES);
+}
 
 async function runParseWorker(upload: Upload): Promise<ParseWorkerMessage> {
   const worker = startWorker(new URL('./parseWorker.ts', import.meta.url), {
@@ -26,14 +31,15 @@ async function runParseWorker(upload: Upload): Promise<ParseWorkerMessage> {
     resourceLimits: { maxOldGenerationSizeMb: WORKER_HEAP_MEGABYTES },
   });
   try {
-    const [message] = await once(worker, 'message');
+    const signal = AbortSignal.timeout(WORKER_TIMEOUT_SECONDS * SECOND_MS);
+    const [message] = await once(worker, 'message', { signal });
     return message as ParseWorkerMessage;
   } catch (error) {
-    if ((error as NodeJS.ErrnoException).code !== 'ERR_WORKER_OUT_OF_MEMORY') throw error;
-    throw new PayloadTooLargeError(
-      `Parsing the upload exceeds the limit of ${WORKER_HEAP_MEGABYTES} MB of memory. Split it into smaller uploads.`,
-      { limit: WORKER_HEAP_MEGABYTES },
-    );
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'ERR_WORKER_OUT_OF_MEMORY')
+      throw new UploadLimitError(WORKER_HEAP_MEGABYTES, 'MB of memory for parsing');
+    if (code === 'ABORT_ERR') throw new UploadLimitError(WORKER_TIMEOUT_SECONDS, 'seconds for parsing');
+    throw error;
   } finally {
     await worker.terminate();
   }
@@ -43,17 +49,18 @@ async function runParseWorker(upload: Upload): Promise<ParseWorkerMessage> {
 export async function scheduleParsing<Kind extends ImportKind>(
   upload: Upload<Kind>,
 ): Promise<ParsedUpload<ItemsByKind[Kind]>> {
-  if (upload.bytes.length <= MAX_INLINE_BYTES[upload.format]) return parseUpload(upload);
+  if (isSmallUpload(upload)) return parseUpload(upload);
 
   const result = await runExclusively(runParseWorker, upload);
   if ('refusal' in result) {
     const { status, code, message, details } = result.refusal;
     throw new ApiError(status, code, message, details);
   }
+  const { encodedBatches, ...parsedUpload } = result;
   const batches = {
     *[Symbol.iterator]() {
-      for (const encodedBatch of result.encodedBatches) yield JSON.parse(decoder.decode(encodedBatch));
+      for (const encodedBatch of encodedBatches) yield JSON.parse(decoder.decode(encodedBatch));
     },
   };
-  return { summary: result.summary, rejectedIds: result.rejectedIds, batches };
+  return { ...parsedUpload, batches };
 }

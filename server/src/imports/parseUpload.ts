@@ -19,6 +19,7 @@ import { readXlsxTable } from './formats/xlsxTable';
 import { OptionRequiredError, RowRejection } from './importErrors';
 import { createAddressRowParser } from './rows/addressRows';
 import { createContainerRowParser } from './rows/containerRows';
+import { assertDataRow, refuseUnitRow } from './rows/dataRows';
 import { createReadingRowParser } from './rows/readingRows';
 import type { NumberedItem, RowParser, RowSource } from './rows/rowFields';
 import { createZoneRowParser } from './rows/zoneRows';
@@ -46,6 +47,8 @@ export interface ParsedUpload<Item> {
   batches: Iterable<NumberedItem<Item>[]>;
   /** With `removeMissing`: the externalId of each rejected row that has a readable one. */
   rejectedIds: string[];
+  /** The rejected rows whose externalId is unreadable or uncertain. */
+  unidentifiedRowCount: number;
 }
 
 const ROW_PARSERS: { [Kind in ImportKind]: (source: RowSource) => RowParser<ItemsByKind[Kind]> } = {
@@ -54,7 +57,7 @@ const ROW_PARSERS: { [Kind in ImportKind]: (source: RowSource) => RowParser<Item
   addresses: createAddressRowParser,
   zones: createZoneRowParser,
 };
-const BATCH_SIZES: Record<ImportKind, number> = {
+export const BATCH_SIZES: Record<ImportKind, number> = {
   containers: 500,
   readings: 1000,
   addresses: 500,
@@ -103,6 +106,7 @@ function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
 
 function parseRows<Kind extends ImportKind>(kind: Kind, source: RowSource): ParsedUpload<ItemsByKind[Kind]> {
   const { table, mapping, query } = source;
+  refuseUnitRow(source);
   const parseRow = ROW_PARSERS[kind](source);
   const summary: ImportSummary = {
     rowCount: 0,
@@ -112,11 +116,12 @@ function parseRows<Kind extends ImportKind>(kind: Kind, source: RowSource): Pars
   };
   const items: NumberedItem<ItemsByKind[Kind]>[] = [];
   const rejectedIds: string[] = [];
+  let unidentifiedRowCount = 0;
 
   table.forEachRow((row, rowNumber, syntaxError) => {
     assertRowCount(++summary.rowCount);
     try {
-      if (syntaxError !== undefined) throw new RowRejection('row', syntaxError);
+      assertDataRow(source, row, syntaxError);
       items.push(parseRow(row, rowNumber));
     } catch (error) {
       if (error instanceof OptionRequiredError) error.message = `Row ${rowNumber}: ${error.message}`;
@@ -125,12 +130,13 @@ function parseRows<Kind extends ImportKind>(kind: Kind, source: RowSource): Pars
       if (summary.rejectedCount++ < LIMITS.ingestErrorCount)
         summary.errors.push({ rowNumber, field, message });
       if (query.removeMissing && externalId !== undefined) rejectedIds.push(externalId);
+      if (externalId === undefined || syntaxError !== undefined) unidentifiedRowCount++;
     }
   });
 
   if (query.dryRun) summary.preview = createPreview(items);
   if (kind === 'readings') items.sort(compareTimes);
-  return { summary, batches: splitIntoBatches(items, BATCH_SIZES[kind]), rejectedIds };
+  return { summary, batches: splitIntoBatches(items, BATCH_SIZES[kind]), rejectedIds, unidentifiedRowCount };
 }
 
 /** Parses and validates a whole upload without touching the database. Throws an ApiError to refuse it. */

@@ -35,9 +35,9 @@ export async function importUpload<Kind extends ImportKind>(
   const runningImport = { orgId: context.orgId, importId: query.importId, progress };
   context.runningImports.add(runningImport);
   try {
-    const { summary, batches, rejectedIds } = await scheduleParsing(upload);
-    progress.totalCount = summary.rowCount - summary.rejectedCount;
-    return await JOB_RUNNERS[kind]({ summary, batches, rejectedIds, context, query, progress });
+    const parsedUpload = await scheduleParsing(upload);
+    progress.totalCount = parsedUpload.summary.rowCount - parsedUpload.summary.rejectedCount;
+    return await JOB_RUNNERS[kind]({ ...parsedUpload, context, query, progress });
   } finally {
     context.runningImports.delete(runningImport);
   }

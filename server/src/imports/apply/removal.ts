@@ -32,14 +32,13 @@ async function findMissingIds<Item, Id>(
 
 /** Returns why removing `missingCount` rows may be a mistake, or undefined when nothing suggests one. */
 function findRemovalRisk(
-  job: ImportJob<unknown>,
+  { unidentifiedRowCount }: ImportJob<unknown>,
   missingCount: number,
   storedCount: number,
 ): string | undefined {
   if (missingCount > storedCount / 2) return 'which is over half; the file may be truncated';
-  const unidentifiedCount = job.summary.rejectedCount - job.rejectedIds.length;
-  if (missingCount === 0 || unidentifiedCount === 0) return undefined;
-  return `which may be among the rejected rows that could not be identified (${unidentifiedCount})`;
+  if (missingCount === 0 || unidentifiedRowCount === 0) return undefined;
+  return `which may be among the rejected rows that could not be identified (${unidentifiedRowCount})`;
 }
 
 /** Runs `applyUpload` and then `removeMissing`. A doubtful removal is refused before anything is written. */

@@ -9,7 +9,7 @@ const MAX_WKT_LENGTH = 200;
 
 function parseWktPoint(text: string): unknown[] | undefined {
   if (text.length > MAX_WKT_LENGTH) return undefined;
-  return WKT_POINT_PATTERN.exec(text.trim().replace(/\s+/g, ' '))?.slice(1).map(Number);
+  return WKT_POINT_PATTERN.exec(text.trim().replace(/\s+/g, ' '))?.slice(1);
 }
 
 function getGeometryCoordinates(geometry: unknown): unknown {
@@ -18,9 +18,16 @@ function getGeometryCoordinates(geometry: unknown): unknown {
   return geometry.type === 'Point' ? geometry.coordinates : undefined;
 }
 
+function parseCoordinate(value: unknown): number {
+  return typeof value === 'number' || (typeof value === 'string' && value.trim() !== '')
+    ? Number(value)
+    : NaN;
+}
+
 export function parseCoordinates(value: unknown): Coordinates | undefined {
-  const isValid = Array.isArray(value) && Number.isFinite(value[0]) && Number.isFinite(value[1]);
-  return isValid ? [value[0], value[1]] : undefined;
+  if (!Array.isArray(value)) return undefined;
+  const coordinates: Coordinates = [parseCoordinate(value[0]), parseCoordinate(value[1])];
+  return coordinates.every(Number.isFinite) ? coordinates : undefined;
 }
 
 /** Parses WKT text or a GeoJSON geometry that holds exactly one point. */

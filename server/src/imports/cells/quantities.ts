@@ -32,8 +32,8 @@ export const UNITS: Record<Quantity, Map<string, UnitConverter>> = {
 
 const MAX_TEXT_LENGTH = 60;
 const QUANTITY_PATTERN = /^([+-]?[.,]?\d[\d.,' ]*(?:e[+-]?\d+)?)\s*([a-z%°][a-z° ]*3?\.?)?$/i;
-const DECIMAL_POINT_PATTERN = /^[+-]?([1-9]\d{0,2}([,' ]\d{3})+|\d*)(\.\d*)?(e[+-]?\d+)?$/i;
-const DECIMAL_COMMA_PATTERN = /^[+-]?([1-9]\d{0,2}([.' ]\d{3})+|\d*)(,\d*)?(e[+-]?\d+)?$/i;
+const DECIMAL_POINT_PATTERN = /^[+-]?([1-9]\d{0,2}([,' ]\d{3})+(\.\d*)?|\d*(\.\d*)?(e[+-]?\d+)?)$/i;
+const DECIMAL_COMMA_PATTERN = /^[+-]?([1-9]\d{0,2}([.' ]\d{3})+(,\d*)?|\d*(,\d*)?(e[+-]?\d+)?)$/i;
 
 /** The two values differ only for text such as "1,100" and "1.100". */
 export interface QuantityText {

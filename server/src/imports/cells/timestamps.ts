@@ -13,8 +13,9 @@ export interface TimestampOptions {
 /** Milliseconds since the Unix epoch, or the reason why there is no such value. */
 type ParseResult = number | 'invalid' | 'ambiguousDateOrder';
 
-/** The form that programs send. Date.parse would roll an invalid day 29 to 31 into the next month. */
-const ISO_PATTERN = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
+/** The form that programs send. It omits the days that Date.parse could roll into the next month. */
+const ISO_PATTERN =
+  /^\d{4}-(?!02-29|02-3|(?:0[469]|11)-31)\d\d-\d\dT\d\d:\d\d:\d\d(?:\.\d+)?(?:Z|[+-]\d\d:\d\d)$/;
 const UNIX_TIME_PATTERN = /^\d+(?:\.\d+)?$/;
 const TIME_PATTERN =
   /[T ](\d{1,2}):([0-5]\d)(?::([0-5]\d(?:[.,]\d+)?))? ?(?:([AP])M)? ?(Z|UTC|GMT)?(?:([+-])([01]?\d):?([0-5]\d)?)?$/i;
@@ -87,7 +88,7 @@ function parseCell(cell: unknown, options: TimestampOptions): ParseResult {
   if (typeof cell === 'number') return parseUnixTime(cell);
   if (cell instanceof Date) return parseDateTime(formatSheetDate(cell), options);
   if (typeof cell !== 'string' || cell.length > MAX_TEXT_LENGTH) return 'invalid';
-  if (ISO_PATTERN.test(cell) && Number(cell.slice(8, 10)) <= 28) return Date.parse(cell);
+  if (ISO_PATTERN.test(cell)) return Date.parse(cell);
   const text = cell.trim().replace(/\s+/g, ' ');
   return UNIX_TIME_PATTERN.test(text) ? parseUnixTime(Number(text)) : parseDateTime(text, options);
 }

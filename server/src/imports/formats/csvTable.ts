@@ -1,3 +1,4 @@
+import { LIMITS } from '@fillway/core';
 import { CsvError, type Options, parse } from 'csv-parse/sync';
 import { ValidationError } from '../../errors';
 import {
@@ -5,17 +6,18 @@ import {
   assertWithinLimit,
   createColumns,
   findHeader,
-  HEADER_SEARCH_ROW_COUNT,
   type HeaderScorer,
   isBlankCell,
+  MAX_COLUMN_COUNT,
   SAMPLE_ROW_COUNT,
   type Table,
 } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const MAX_LINE_BYTES = 1_000_000;
-const LINE_FEED = 0x0a;
-const CARRIAGE_RETURN = 0x0d;
+const MAX_BLANK_LINE_COUNT = 2 * LIMITS.ingestRowCount;
+const [LINE_FEED, CARRIAGE_RETURN] = Buffer.from('\n\r');
+const BLANK_LINE_BYTES = new Set(Buffer.from(` "${DELIMITERS.join('')}`));
 
 const PARSER_OPTIONS: Options = {
   bom: true,
@@ -25,64 +27,105 @@ const PARSER_OPTIONS: Options = {
   relax_quotes: true,
 };
 
-/** Checks the limits on the raw bytes, which takes a fraction of the time that parsing does. */
-function assertLineLimits(bytes: Uint8Array): void {
-  let lineCount = 0;
-  let lineStart = 0;
-  for (let index = 0; index <= bytes.length; index++) {
-    if (index < bytes.length && bytes[index] !== LINE_FEED && bytes[index] !== CARRIAGE_RETURN) continue;
-    if (bytes[index] === CARRIAGE_RETURN && bytes[index + 1] === LINE_FEED) index++;
-    assertWithinLimit(index - lineStart, MAX_LINE_BYTES, 'bytes in one line');
-    assertRowCount(lineCount - HEADER_SEARCH_ROW_COUNT);
-    lineCount++;
-    lineStart = index + 1;
-  }
+/** The first records of a file, as one delimiter divides them. */
+interface Sample {
+  delimiter: string;
+  records: string[][];
+  /** The line on which each record ends. A quoted cell can span several. */
+  endLineNumbers: number[];
+  header: ReturnType<typeof findHeader>;
 }
 
-function parseRecords(bytes: Buffer, options: Options): string[][] {
-  try {
-    return parse(bytes, { ...PARSER_OPTIONS, ...options });
-  } catch (error) {
-    if (!(error instanceof CsvError)) throw error;
-    const rowNumber = Number(error.records) + 1;
-    throw new ValidationError(`Row ${rowNumber} is not valid CSV. ${error.message}`, { rowNumber });
+/** Scans the raw bytes, so that a file past a limit is refused in a fraction of its parsing time. */
+function countFilledLines(bytes: Uint8Array): number {
+  let filledLineCount = 0;
+  let blankLineCount = 0;
+  let lineStart = 0;
+  let isFilled = false;
+  for (let index = 0; index <= bytes.length; index++) {
+    const byte = index < bytes.length ? bytes[index] : LINE_FEED;
+    if (byte !== LINE_FEED && byte !== CARRIAGE_RETURN) {
+      isFilled ||= !BLANK_LINE_BYTES.has(byte);
+      continue;
+    }
+    if (byte === CARRIAGE_RETURN && bytes[index + 1] === LINE_FEED) index++;
+    assertWithinLimit(index - lineStart, MAX_LINE_BYTES, 'bytes in one line');
+    if (isFilled) filledLineCount++;
+    else assertWithinLimit(++blankLineCount, MAX_BLANK_LINE_COUNT, 'blank lines');
+    lineStart = index + 1;
+    isFilled = false;
   }
+  return filledLineCount;
+}
+
+/** Keeps no record, so memory use does not grow with the columns that the import ignores. */
+function forEachRecord(
+  bytes: Buffer,
+  options: Options,
+  visitRecord: (cells: string[], endLineNumber: number) => void,
+): void {
+  parse(bytes, {
+    ...PARSER_OPTIONS,
+    ...options,
+    on_record(cells, { lines }) {
+      visitRecord(cells, lines);
+      return null;
+    },
+  });
+}
+
+function readSample(bytes: Buffer, delimiter: string, scoreHeader: HeaderScorer): Sample {
+  const records: string[][] = [];
+  const endLineNumbers: number[] = [];
+  forEachRecord(
+    bytes,
+    { delimiter, to: SAMPLE_ROW_COUNT, skip_records_with_error: true },
+    (cells, endLineNumber) => {
+      records.push(cells.slice(0, MAX_COLUMN_COUNT + 1));
+      endLineNumbers.push(endLineNumber);
+    },
+  );
+  return { delimiter, records, endLineNumbers, header: findHeader(records, scoreHeader) };
+}
+
+function findSyntaxError(cells: string[], headerCells: string[]): string | undefined {
+  if (cells.length === headerCells.length) return undefined;
+  const isShort = cells.length < headerCells.length;
+  const unpairedCells = isShort ? headerCells.slice(cells.length) : cells.slice(headerCells.length);
+  if (unpairedCells.every(isBlankCell)) return undefined;
+  const advice = isShort ? 'it is incomplete' : 'put values that contain the delimiter in quotes';
+  return `The header has ${headerCells.length} cells and the row has ${cells.length}; ${advice}.`;
 }
 
 export function readCsvTable(bytes: Buffer, scoreHeader: HeaderScorer): Table {
-  assertLineLimits(bytes);
+  const filledLineCount = countFilledLines(bytes);
   // The delimiter is the one that reveals a header: title rows and decimal commas defeat character counts.
-  const [{ delimiter, records, header }] = DELIMITERS.map((delimiter) => {
-    const records = parseRecords(bytes, { delimiter, to: SAMPLE_ROW_COUNT, skip_records_with_error: true });
-    return { delimiter, records, header: findHeader(records, scoreHeader) };
-  }).sort((first, second) => second.header.score - first.header.score);
+  const samples = DELIMITERS.map((delimiter) => readSample(bytes, delimiter, scoreHeader));
+  samples.sort((first, second) => second.header.score - first.header.score);
+  const [{ delimiter, records, endLineNumbers, header }] = samples;
   if (header.score === 0) throw new ValidationError('The file has no header row.');
 
-  const columns = createColumns(records[header.index]);
-  const headerLength = records[header.index].length;
-  const namedLength = Number(columns[columns.length - 1].key) + 1;
-
-  function findSyntaxError(cells: string[]): string | undefined {
-    if (cells.length >= namedLength && cells.slice(headerLength).every(isBlankCell)) return undefined;
-    const cause =
-      cells.length < namedLength ? 'it is incomplete' : 'put values that contain the delimiter in quotes';
-    return `The row has ${cells.length} cells and the header has ${headerLength}; ${cause}.`;
-  }
+  const headerCells = records[header.index];
+  const titleRowCount = records.slice(0, header.index).filter((cells) => !cells.every(isBlankCell)).length;
+  assertRowCount(filledLineCount - titleRowCount - 1);
 
   return {
-    columns,
-    sampleRows: records.slice(header.index + 1).filter((cells) => findSyntaxError(cells) === undefined),
+    columns: createColumns(headerCells),
+    sampleRows: records.slice(header.index + 1).filter((cells) => !findSyntaxError(cells, headerCells)),
     isItemList: false,
     forEachRow(visitRow) {
-      parseRecords(bytes, {
-        delimiter,
-        // Returning null discards the record, so memory use does not grow with the unused columns.
-        on_record(cells, { records: rowNumber }) {
-          const isDataRow = rowNumber > header.index + 1 && !cells.every(isBlankCell);
-          if (isDataRow) visitRow(cells, rowNumber, findSyntaxError(cells));
-          return null;
-        },
-      });
+      // The parser creates an Error for each record whose length differs from the first, so titles are skipped.
+      const options = { delimiter, from_line: (endLineNumbers[header.index - 1] ?? 0) + 1 };
+      let rowNumber = header.index;
+      try {
+        forEachRecord(bytes, options, (cells) => {
+          const isDataRow = ++rowNumber > header.index + 1 && !cells.every(isBlankCell);
+          if (isDataRow) visitRow(cells, rowNumber, findSyntaxError(cells, headerCells));
+        });
+      } catch (error) {
+        if (!(error instanceof CsvError)) throw error;
+        throw new ValidationError(`Row ${rowNumber + 1} is not valid CSV. ${error.message}`);
+      }
     },
   };
 }

@@ -37,7 +37,7 @@ function parseJson(bytes: Uint8Array): unknown {
 }
 
 function flattenFeature(record: unknown): unknown {
-  if (!isJsonObject(record) || record.type !== 'Feature') return record;
+  if (!isJsonObject(record) || !('geometry' in record && 'properties' in record)) return record;
   const row: Record<string, unknown> = isJsonObject(record.properties) ? record.properties : {};
   row.geometry = record.geometry;
   if (record.id !== undefined) row['feature.id'] = record.id;
@@ -71,16 +71,17 @@ function createTable(records: unknown[], isItemList: boolean): Table {
 /** Reads `{items}`, an array of flat objects, or a GeoJSON FeatureCollection. */
 export function readJsonTable(bytes: Uint8Array): Table {
   const body = parseJson(bytes);
-  if (isJsonObject(body) && Array.isArray(body.items)) {
-    assertWithinLimit(body.items.length, LIMITS.ingestItemCount, 'items');
-    return createTable(body.items, true);
-  }
-  const records = isJsonObject(body) ? body.features : body;
+  const isItemList = isJsonObject(body) && 'items' in body;
+  const records = isJsonObject(body) ? body[isItemList ? 'items' : 'features'] : body;
   if (!Array.isArray(records)) {
     throw new ValidationError(
       'Expected {"items": [...]}, an array of objects or a GeoJSON FeatureCollection with "features".',
-      { field: 'items', value: quoteValue(isJsonObject(body) ? body.items : body) },
+      { field: 'items', value: quoteValue(records) },
     );
+  }
+  if (isItemList) {
+    assertWithinLimit(records.length, LIMITS.ingestItemCount, 'items');
+    return createTable(records, true);
   }
   assertRowCount(records.length);
   return createTable(records.map(flattenFeature), false);

@@ -1,5 +1,5 @@
 import { LIMITS } from '@fillway/core';
-import { PayloadTooLargeError } from '../../errors';
+import { UploadLimitError } from '../importErrors';
 
 /** Cells by `Column.key`: an array for CSV and xlsx, the object itself for JSON. */
 export type Row = object;
@@ -45,13 +45,8 @@ export function listSampleValues(table: Table, column: Column): unknown[] {
   return table.sampleRows.map((row) => getCell(row, column)).filter((cell) => !isBlankCell(cell));
 }
 
-/** `unitName` is a plural noun phrase, such as "rows". */
 export function assertWithinLimit(count: number, limit: number, unitName: string): void {
-  if (count <= limit) return;
-  throw new PayloadTooLargeError(
-    `The upload exceeds the limit of ${limit.toLocaleString('en-US')} ${unitName}. Split it into smaller uploads.`,
-    { limit },
-  );
+  if (count > limit) throw new UploadLimitError(limit, unitName);
 }
 
 export function assertRowCount(rowCount: number): void {

@@ -3,7 +3,10 @@ import { assertRowCount, assertWithinLimit, HEADER_SEARCH_ROW_COUNT } from './ta
 
 const MAX_EXPANDED_MEGABYTES = 150;
 const MAX_CELL_COUNT = 20_000_000;
-const REFERENCE_PATTERN = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^<>]*?(\/?)>/g;
+const MAX_SHEET_ROW_COUNT = 1_048_576;
+/** A `<row>` or `<c>` tag: its name, its attributes, and the slash of an element without content. */
+const TAG_PATTERN = /<(?:\w+:)?(row|c)\b([^<>]*?)(\/?)>/g;
+const REFERENCE_PATTERN = /\sr=["']([A-Z]*)(\d+)/;
 
 function parseColumnLetters(letters: string): number {
   return [...letters].reduce((columnNumber, letter) => columnNumber * 26 + letter.charCodeAt(0) - 64, 0);
@@ -15,15 +18,18 @@ async function countGridCells(xmlChunks: AsyncIterable<Buffer>): Promise<number>
   let lastFilledRowNumber = 0;
   const filledColumns = new Set<string>();
   for await (const chunk of xmlChunks) {
-    for (const [, letters, digits, selfClosingSlash] of chunk
-      .toString('latin1')
-      .matchAll(REFERENCE_PATTERN)) {
-      lastRowNumber = Math.max(lastRowNumber, Number(digits));
-      if (letters === '' || selfClosingSlash !== '') continue;
-      lastFilledRowNumber = lastRowNumber;
-      filledColumns.add(letters);
+    for (const [, tagName, attributes, closingSlash] of chunk.toString('latin1').matchAll(TAG_PATTERN)) {
+      const [, letters = '', digits = 0] = REFERENCE_PATTERN.exec(attributes) ?? [];
+      if (tagName === 'row') {
+        lastRowNumber = Math.max(lastRowNumber + 1, Number(digits));
+      } else if (closingSlash === '') {
+        lastRowNumber = Math.max(lastRowNumber, Number(digits));
+        lastFilledRowNumber = lastRowNumber;
+        filledColumns.add(letters);
+      }
     }
     assertRowCount(lastFilledRowNumber - HEADER_SEARCH_ROW_COUNT);
+    assertWithinLimit(lastRowNumber, MAX_SHEET_ROW_COUNT, 'rows in a sheet, blank rows included');
   }
   return lastRowNumber * Math.max(1, ...[...filledColumns].map(parseColumnLetters));
 }

@@ -45,7 +45,12 @@ function readPointColumn(source: RowSource, row: Row): Coordinates | undefined {
   if (cell === undefined) return undefined;
   const coordinates = parsePoint(cell);
   if (coordinates === undefined)
-    throw createCellRejection(source, row, 'position', 'is not a WKT or GeoJSON point');
+    throw createCellRejection(
+      source,
+      row,
+      'position',
+      'is not a WKT or GeoJSON point with numeric coordinates',
+    );
   return coordinates;
 }
 

@@ -57,7 +57,7 @@ function createTimestampReader(source: RowSource): (row: Row) => number {
     }
     throw new RowRejection(
       'at',
-      `${subject} is not a date with a four-digit year from 2000, such as 2026-03-02T14:30:00Z, or a Unix time.`,
+      `${subject} is not a date or Unix time from the year 2000 on, such as 2026-03-02T14:30:00Z. Two-digit years and spreadsheet serial numbers are not read.`,
     );
   };
 }
