@@ -205,6 +205,16 @@ describe('restore', () => {
     ]);
   });
 
+  test('refuses an empty file', async () => {
+    const inputFile = path.join(createTemporaryDirectory(), 'backup.sqlite');
+    writeFileSync(inputFile, '');
+    vi.stubEnv('DATA_DIRECTORY', createTemporaryDirectory());
+
+    await expect(runCommand(restoreCommand, ['--input-file', inputFile])).rejects.toThrow(
+      'is not a Fillway database',
+    );
+  });
+
   test.each(['fillway.sqlite', 'fillway.sqlite-wal'])(
     'refuses a data directory that holds %s',
     async (fileName) => {

@@ -1,4 +1,4 @@
-import { HOUR_MS, isUnconfirmed, MINUTE_MS } from '@fillway/core';
+import { HOUR_MS, isUnconfirmed } from '@fillway/core';
 import { describe, expect, test } from 'vitest';
 import { buildCollection, buildSkip, listItems } from './support/fieldWork';
 import { startTestServer, TEST_START_TIME } from './support/testServer';

@@ -182,6 +182,14 @@ describe('a review', () => {
     ]);
   });
 
+  test('is possible after the container was retired', async () => {
+    const { server, collector, supervisor } = await startSessions();
+    const { body } = await postReport(collector, buildReport('a', NEAR_RELOCATION));
+    server.database.prepare('UPDATE containers SET removed_at = updated_at').run();
+
+    await supervisor.patch(`/reports/${body.id}`).send({ status: 'resolved' }).expect(200);
+  });
+
   test('cannot be replaced by another outcome', async () => {
     const { supervisor, path } = await reviewRelocation('resolved');
 

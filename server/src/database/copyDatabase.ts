@@ -10,6 +10,10 @@ export function copyDatabase(inputFile: string, outputFile: string): void {
   const partialFile = `${outputFile}.partial`;
   const database = new Sqlite(inputFile, { readonly: true });
   try {
+    // SQLite opens an empty file as a database without tables.
+    if (database.pragma('user_version', { simple: true }) === 0) {
+      throw new Error(`inputFile ${inputFile} is not a Fillway database`);
+    }
     writeFileSync(partialFile, '', { mode: 0o600 });
     database.prepare('VACUUM INTO ?').run(partialFile);
     renameSync(partialFile, outputFile);

@@ -7,7 +7,7 @@ import {
 } from '@fillway/core';
 import { LRUCache } from 'lru-cache';
 import type { AppContext } from '../context';
-import { listContainers, listContainersByIds } from '../models/containerModel';
+import { listContainersByIds } from '../models/containerModel';
 import {
   findLatestUpdatedAt,
   listContainerVersions,
