@@ -1,0 +1,79 @@
+import { startAnnealing } from './annealing';
+import { createRandom } from './random';
+import { listVisitTargets, type RouteSnapshot } from './routeGraph';
+import { createSearchState } from './searchState';
+import { buildRoute, buildSolution } from './solution';
+import { splitByStream, type StreamProblem } from './streamProblem';
+import type { FleetProblem, FleetSolution, OptimizerOptions, SearchLimit } from './types';
+
+/** Iterations between two readings of the clock. */
+const BATCH_ITERATION_COUNT = 100;
+/** A timed search ends after this many iterations times the cubed stop count, so a tiny plan is immediate. */
+const SUFFICIENT_ITERATION_FACTOR = 50;
+
+/** Returns a function from the iterations run to the consumed fraction of `limitShare` of `limit`. */
+function startProgressMeter(
+  limit: SearchLimit,
+  limitShare: number,
+  stopCount: number,
+): (iterationCount: number) => number {
+  if ('iterationLimit' in limit)
+    return (iterationCount) => iterationCount / (limit.iterationLimit * limitShare);
+  const startTimeMs = limit.getTimeMs();
+  return (iterationCount) =>
+    Math.max(
+      (limit.getTimeMs() - startTimeMs) / (limit.timeLimitMs * limitShare),
+      iterationCount / (SUFFICIENT_ITERATION_FACTOR * stopCount ** 3),
+    );
+}
+
+function optimizeStream(
+  problem: StreamProblem,
+  options: OptimizerOptions,
+  limitShare: number,
+  onProgress: (progressRatio: number) => void,
+): RouteSnapshot {
+  const measureProgress = startProgressMeter(options, limitShare, problem.stops.length);
+  const { bestRoutes, runIterations } = startAnnealing(
+    createSearchState(problem, createRandom(options.seed)),
+  );
+  let iterationCount = 0;
+  for (let ratio = measureProgress(0); ratio < 1; ratio = measureProgress(iterationCount)) {
+    onProgress(ratio);
+    runIterations(BATCH_ITERATION_COUNT, ratio);
+    iterationCount += BATCH_ITERATION_COUNT;
+  }
+  return bestRoutes;
+}
+
+/**
+ * Serves the highest priorities that fit the shifts, in the shortest total duration that the search
+ * finds. Each stream gets a share of the limit in proportion to its stops. See docs/optimizer.md.
+ */
+export function optimizeFleet(problem: FleetProblem, options: OptimizerOptions): FleetSolution {
+  const streamProblems = splitByStream(problem);
+  const stopCount = streamProblems.reduce((sum, { stops }) => sum + stops.length, 0);
+  const routes = problem.vehicles.map((_, vehicleIndex) => buildRoute(problem, vehicleIndex, []));
+  let completedShare = 0;
+  let reportedPct = 0;
+
+  function reportProgress(progressRatio: number): void {
+    const progressPct = Math.floor(100 * progressRatio);
+    if (progressPct > reportedPct) options.onProgress?.(progressRatio);
+    reportedPct = progressPct;
+  }
+
+  for (const streamProblem of streamProblems) {
+    const limitShare = streamProblem.stops.length / stopCount;
+    const bestRoutes = optimizeStream(streamProblem, options, limitShare, (progressRatio) =>
+      reportProgress(completedShare + progressRatio * limitShare),
+    );
+    streamProblem.vehicles.forEach(({ problemIndex }, vehicleIndex) => {
+      const targets = listVisitTargets(streamProblem, bestRoutes, vehicleIndex);
+      routes[problemIndex] = buildRoute(problem, problemIndex, targets);
+    });
+    completedShare += limitShare;
+  }
+  reportProgress(1);
+  return buildSolution(problem, routes);
+}
