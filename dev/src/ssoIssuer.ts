@@ -28,7 +28,7 @@ interface SsoIssuerOptions {
   redirectUris: string[];
 }
 
-export interface SsoIssuer {
+interface SsoIssuer {
   issuer: string;
   clientId: string;
   signingKey: KeyObject;

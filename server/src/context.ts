@@ -9,11 +9,9 @@ import type { PushHub } from './push/pushHub';
 import type { TravelTimeClient } from './roads/travelTimeClient';
 import type { ContainerSyncState } from './services/containerSyncService';
 
-export type Clock = () => Date;
-
 export interface AppDependencies {
   database: Database;
-  clock: Clock;
+  clock: () => Date;
   config: Config;
   logger: Logger;
 }

@@ -15,11 +15,11 @@ const KEEP_ALIVE_TIMEOUT_MS = 65 * SECOND_MS;
 const SHUTDOWN_TIMEOUT_MS = 60 * SECOND_MS;
 const IDLE_CHECK_INTERVAL_MS = 50;
 
-export interface ServerOptions extends AppDependencies {
+interface ServerOptions extends AppDependencies {
   middleware?: RequestHandler[];
 }
 
-export interface FillwayServer {
+interface FillwayServer {
   context: AppContext;
   app: Express;
   /** Starts the jobs, listens on the configured port and returns the base URL. */

@@ -1,4 +1,4 @@
-export type ErrorDetails = Record<string, unknown>;
+type ErrorDetails = Record<string, unknown>;
 
 /** An error that is sent to the caller as `{error: {code, message, details}}`. */
 export class ApiError extends Error {

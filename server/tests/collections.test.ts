@@ -190,11 +190,8 @@ describe('confirmation', () => {
     await postCollection('10:00');
     await postReading('11:00', 82);
 
-    const { body } = await (
-      await server.signIn('supervisor')
-    )
-      .patch('/containers/a')
-      .send({ dueThresholdPct: 90 });
+    const supervisor = await server.signIn('supervisor');
+    const { body } = await supervisor.patch('/containers/a').send({ dueThresholdPct: 90 });
 
     expect(body.status).toBe('ok');
   });

@@ -22,12 +22,9 @@ describe('the push socket', () => {
     const { server, client } = await startCollectorSession();
     server.addContainer({ id: 'a', label: 'Harvard Square' });
     const push = await connectPush(server, client.token);
+    const supervisor = await server.signIn('supervisor');
 
-    const { body } = await (
-      await server.signIn('supervisor')
-    )
-      .post('/collections')
-      .send(buildCollection('a'));
+    const { body } = await supervisor.post('/collections').send(buildCollection('a'));
 
     expect(await push.waitForNotifications()).toEqual([
       {

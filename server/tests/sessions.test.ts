@@ -85,8 +85,9 @@ describe('a session', () => {
   test('continues when the user signs out on another phone', async () => {
     const server = await startTestServer();
     const client = await server.signIn('collector');
+    const otherClient = await server.signIn('collector');
 
-    await (await server.signIn('collector')).post('/auth/logout');
+    await otherClient.post('/auth/logout');
 
     await client.get('/me').expect(200);
   });
@@ -97,13 +98,9 @@ describe('a session', () => {
       const server = await startTestServer();
       const client = await server.signIn('collector');
       const push = await connectPush(server, client.token);
+      const supervisor = await server.signIn('supervisor');
 
-      await (
-        await server.signIn('supervisor')
-      )
-        .patch(`/users/${server.collector.id}`)
-        .send(changes)
-        .expect(200);
+      await supervisor.patch(`/users/${server.collector.id}`).send(changes).expect(200);
 
       await client.get('/me').expect(401);
       expect(await push.closeCode).toBe(4401);
@@ -114,8 +111,9 @@ describe('a session', () => {
     const server = await startTestServer();
     const user = server.addUser({ role: 'supervisor' });
     const client = await server.signIn(user);
+    const supervisor = await server.signIn('supervisor');
 
-    await (await server.signIn('supervisor')).patch(`/users/${user.id}`).send({ role: 'collector' });
+    await supervisor.patch(`/users/${user.id}`).send({ role: 'collector' });
 
     await client.get('/users').expect(403);
   });
@@ -126,8 +124,9 @@ describe('a password change', () => {
 
   test('replaces the password', async () => {
     const server = await startTestServer();
+    const client = await server.signIn('collector');
 
-    await (await server.signIn('collector')).post('/me/password').send(change).expect(204);
+    await client.post('/me/password').send(change).expect(204);
 
     await postLogin(server, TEST_PASSWORD).expect(401);
     await postLogin(server, 'a new password').expect(200);
@@ -169,10 +168,9 @@ describe('a password change', () => {
   test('keeps the characters after byte 72 significant', async () => {
     const server = await startTestServer();
     const prefix = 'ñ'.repeat(40);
+    const client = await server.signIn('collector');
 
-    await (
-      await server.signIn('collector')
-    )
+    await client
       .post('/me/password')
       .send({ ...change, newPassword: `${prefix}a` })
       .expect(204);

@@ -3,7 +3,7 @@ import { LIMITS } from '../limits';
 import { idSchema, nameSchema, timestampSchema } from './common';
 
 export const ROLES = ['collector', 'supervisor'] as const;
-export const roleSchema = z.enum(ROLES);
+const roleSchema = z.enum(ROLES);
 export type Role = z.infer<typeof roleSchema>;
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
@@ -27,7 +27,6 @@ export const userInputSchema = z.object({
   teamIds: z.array(idSchema).min(1).max(LIMITS.pageSize),
   password: passwordSchema,
 });
-export type UserInput = z.infer<typeof userInputSchema>;
 
 export const userChangesSchema = userInputSchema.extend({ isDisabled: z.boolean() }).partial();
 export type UserChanges = z.infer<typeof userChangesSchema>;

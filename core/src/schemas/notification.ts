@@ -39,9 +39,7 @@ const notificationContentSchema = z.discriminatedUnion('type', [
 ]);
 export type NotificationContent = z.infer<typeof notificationContentSchema>;
 
-export const notificationSchema = z
-  .object({ id: z.int(), at: timestampSchema })
-  .and(notificationContentSchema);
+const notificationSchema = z.object({ id: z.int(), at: timestampSchema }).and(notificationContentSchema);
 export type PushNotification = z.infer<typeof notificationSchema>;
 
 export const notificationQuerySchema = pageQuerySchema.extend({

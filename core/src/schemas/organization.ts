@@ -23,7 +23,6 @@ export const organizationSchema = z.object({
 export type Organization = z.infer<typeof organizationSchema>;
 
 export const organizationChangesSchema = organizationSchema.omit({ id: true }).partial();
-export type OrganizationChanges = z.infer<typeof organizationChangesSchema>;
 
 function isClosedRing(ring: number[][]): boolean {
   return ring[0]?.[0] === ring.at(-1)?.[0] && ring[0]?.[1] === ring.at(-1)?.[1];

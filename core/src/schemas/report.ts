@@ -15,11 +15,7 @@ export type ReportType = (typeof REPORT_TYPES)[number];
 export const REPORT_STATUSES = ['open', 'resolved', 'rejected'] as const;
 export type ReportStatus = (typeof REPORT_STATUSES)[number];
 
-export const descriptionSchema = z
-  .string()
-  .trim()
-  .min(LIMITS.minDescriptionLength)
-  .max(LIMITS.descriptionLength);
+const descriptionSchema = z.string().trim().min(LIMITS.minDescriptionLength).max(LIMITS.descriptionLength);
 
 /** The fields that the user enters. */
 export const reportContentSchema = z

@@ -14,7 +14,7 @@ interface PagedSelect<Row> {
 
 const keySchema = z.array(z.union([z.string(), z.number()]));
 
-export function encodeCursor(key: unknown[]): string {
+function encodeCursor(key: unknown[]): string {
   return Buffer.from(JSON.stringify(key)).toString('base64url');
 }
 

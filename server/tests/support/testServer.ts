@@ -11,7 +11,7 @@ import { seedOrganization, TEST_BCRYPT_COST, TEST_PASSWORD } from './seed';
 import { createTemporaryDirectory } from './temporaryDirectory';
 
 export const TEST_START_TIME = '2026-03-02T12:00:00.000Z';
-export const TEST_ENVIRONMENT = {
+const TEST_ENVIRONMENT = {
   HOST: '127.0.0.1',
   PORT: '0',
   JWT_SECRET: 'a test secret of at least 32 characters',
