@@ -1,9 +1,9 @@
 import { useSearchParams } from 'react-router-dom';
 
-/** State kept in the URL, so that a filter can be linked to and survives Back. Other values read as undefined. */
+/** State kept in the URL, so that a filter can be linked to and survives Back. */
 export function useSearchParam<Value extends string>(
   name: string,
-  allowedValues: readonly Value[],
+  allowedValues?: readonly Value[],
 ): [Value | undefined, (value: Value | undefined) => void] {
   const [searchParams, setSearchParams] = useSearchParams();
 
@@ -15,5 +15,7 @@ export function useSearchParam<Value extends string>(
     setSearchParams(nextParams, { replace: true });
   }
 
-  return [allowedValues.find((value) => value === searchParams.get(name)), setValue];
+  const value = searchParams.get(name) as Value | null;
+  const isAllowed = value !== null && (allowedValues?.includes(value) ?? true);
+  return [isAllowed ? value : undefined, setValue];
 }

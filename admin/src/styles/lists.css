@@ -43,6 +43,10 @@ th {
   white-space: nowrap;
 }
 
+.card > .table-scroll:first-child th {
+  border-top: 0;
+}
+
 tr + tr td {
   border-top: 1px solid var(--border);
 }

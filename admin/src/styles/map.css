@@ -60,6 +60,7 @@
     border-width: 0 1px 1px;
     background: none;
     color: var(--grey);
+    font-size: 0.6875rem;
     text-shadow: none;
   }
 

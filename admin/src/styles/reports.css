@@ -4,16 +4,14 @@
 }
 
 .report-photos {
-  display: grid;
-  grid-template-columns: repeat(auto-fill, minmax(240px, 1fr));
+  display: flex;
+  flex-wrap: wrap;
   gap: 12px;
 
   img {
     display: block;
-    width: 100%;
-    aspect-ratio: 4 / 3;
+    max-width: 100%;
+    max-height: 400px;
     border-radius: 14px;
-    background: var(--grey-tint);
-    object-fit: contain;
   }
 }

@@ -1,6 +1,4 @@
-import { tz } from '@date-fns/tz';
 import { computeElapsedMs, DAY_MS, HOUR_MS, MINUTE_MS, type Position } from '@fillway/core';
-import { format } from 'date-fns';
 
 export const NO_VALUE = '–';
 
@@ -44,7 +42,7 @@ export function formatAddress(location: Position & { address: string | null }): 
 }
 
 export function formatDateTime(timestamp: string | number, timeZone: string): string {
-  return format(timestamp, 'd MMM yyyy, HH:mm', { in: tz(timeZone) });
+  return new Date(timestamp).toLocaleString('en-GB', { dateStyle: 'medium', timeStyle: 'short', timeZone });
 }
 
 export function formatAge(timestamp: string, now: Date): string {

@@ -7,7 +7,7 @@ function describeIssue(issue: z.core.$ZodRawIssue): string | undefined {
     case 'invalid_type':
       return issue.expected === 'int' ? 'Enter a whole number' : REQUIRED_MESSAGE;
     case 'invalid_format':
-      return issue.format === 'email' ? 'Enter an e-mail address such as name@city.gov' : undefined;
+      return issue.format === 'email' ? 'Enter a valid e-mail address' : undefined;
     case 'too_small':
       if (issue.origin === 'array') return 'Choose at least one';
       if (issue.origin === 'number') return `Enter ${issue.minimum} or more`;

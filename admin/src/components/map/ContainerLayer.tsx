@@ -10,6 +10,8 @@ import { MapPopup } from './MapPopup';
 
 /** The most urgent status is drawn last, on top. */
 const DRAWING_ORDER: ContainerStatus[] = ['offline', 'ok', 'collected', 'due', 'overflow'];
+/** Size repeats what colour says, for users who cannot tell red from green. */
+const DOT_SCALES: Partial<Record<ContainerStatus, number>> = { due: 1.3, overflow: 1.7 };
 /** Containers often stand side by side, where no zoom level separates them. */
 const MAX_POPUP_CONTAINER_COUNT = 3;
 
@@ -18,7 +20,7 @@ function createStatusDots(containers: Container[]): Dot[] {
     const color = ACCENT_COLORS[STATUS_DISPLAYS[status].tone];
     return containers
       .filter((container) => container.status === status)
-      .map(({ id, lat, lng }) => ({ id, lat, lng, color }));
+      .map(({ id, lat, lng }) => ({ id, lat, lng, color, scale: DOT_SCALES[status] }));
   });
 }
 

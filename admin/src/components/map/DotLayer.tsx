@@ -9,6 +9,8 @@ const HIT_RADIUS_PX = 12;
 export interface Dot extends Position {
   id: string;
   color: string;
+  /** Multiplies the radius. */
+  scale?: number;
   /** Up to three characters, drawn inside the dot. */
   caption?: string;
 }
@@ -28,7 +30,7 @@ function projectVisibleDots(map: L.Map, dots: Dot[]): ProjectedDot[] {
 /** Dots shrink as more of them share the view, so that a dense district keeps its street pattern. */
 function computeRadiusPx(viewSize: L.Point, dotCount: number, maxRadiusPx: number): number {
   const spacingPx = Math.sqrt((viewSize.x * viewSize.y) / dotCount);
-  return Math.min(maxRadiusPx, Math.max(1.25, spacingPx / 8));
+  return Math.min(maxRadiusPx, Math.max(0.8, spacingPx / 9));
 }
 
 function drawDot(context: CanvasRenderingContext2D, { dot, point }: ProjectedDot, radiusPx: number): void {
@@ -64,7 +66,8 @@ function drawDots(
   context.textAlign = 'center';
   context.textBaseline = 'middle';
   for (const projectedDot of projectedDots) {
-    drawDot(context, projectedDot, projectedDot.dot.caption ? CAPTION_RADIUS_PX : radiusPx);
+    const { caption, scale = 1 } = projectedDot.dot;
+    drawDot(context, projectedDot, caption ? CAPTION_RADIUS_PX : radiusPx * scale);
   }
 }
 

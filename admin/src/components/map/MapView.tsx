@@ -5,8 +5,6 @@ import '../../styles/map.css';
 import { MapContext } from './mapContext';
 import { RoadLayer } from './RoadLayer';
 
-const MAX_FIT_ZOOM = 16;
-
 function createMap(element: HTMLElement): L.Map {
   const map = L.map(element, {
     center: [0, 0],
@@ -34,11 +32,12 @@ interface MapViewProps {
   /** The view fits these on mount and when `fitKey` changes, so live updates never move the map. */
   fitPositions: Position[];
   fitKey?: string | number;
+  maxFitZoom?: number;
   children: ReactNode;
 }
 
 /** A map with no tiles: its background is the organisation's imported roads. */
-export function MapView({ label, fitPositions, fitKey, children }: MapViewProps) {
+export function MapView({ label, fitPositions, fitKey, maxFitZoom = 16, children }: MapViewProps) {
   const elementRef = useRef<HTMLDivElement>(null);
   const [map, setMap] = useState<L.Map | null>(null);
 
@@ -58,7 +57,7 @@ export function MapView({ label, fitPositions, fitKey, children }: MapViewProps)
     if (fitPositions.length === 0) return;
     map?.fitBounds(L.latLngBounds(fitPositions), {
       padding: [28, 28],
-      maxZoom: MAX_FIT_ZOOM,
+      maxZoom: maxFitZoom,
       animate: false,
     });
   });

@@ -82,7 +82,7 @@ export function ContainerDetailPage() {
                 Forecast: describeForecast(container),
                 'Active alerts': alertLabels.length > 0 ? alertLabels.join(', ') : null,
                 'Last reading': <RelativeTime at={container.lastReadingAt} />,
-                'Due at': formatPercent(container.dueThresholdPct),
+                Threshold: formatPercent(container.dueThresholdPct),
                 Capacity: formatLiters(container.capacityL),
                 Zone: findEntityName(teams, container.teamId),
                 Temperature:

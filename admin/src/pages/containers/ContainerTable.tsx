@@ -101,7 +101,11 @@ export function ContainerTable({ rows, teams, sort, onSort }: ContainerTableProp
         </>
       ),
     },
-    { title: 'Due at', kind: 'number', renderCell: ({ dueThresholdPct }) => formatPercent(dueThresholdPct) },
+    {
+      title: 'Threshold',
+      kind: 'number',
+      renderCell: ({ dueThresholdPct }) => formatPercent(dueThresholdPct),
+    },
     {
       ...createSortableHeader('Last reading', 'lastReadingAt'),
       kind: 'number',
@@ -111,7 +115,14 @@ export function ContainerTable({ rows, teams, sort, onSort }: ContainerTableProp
 
   return (
     <div className="container-table">
-      <Table label="Containers" columns={columns} rows={pagination.pageRows} getRowKey={({ id }) => id} />
+      {/* The key scrolls a new page back to its first row. */}
+      <Table
+        key={pagination.pageIndex}
+        label="Containers"
+        columns={columns}
+        rows={pagination.pageRows}
+        getRowKey={({ id }) => id}
+      />
       <div className="card-footer">
         {selectedIds.size > 0 && (
           <SelectionActions

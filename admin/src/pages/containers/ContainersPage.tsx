@@ -20,7 +20,9 @@ const STATUS_OPTIONS = listEnumOptions({ ...STATUS_DISPLAYS, unconfirmed: { labe
 export function ContainersPage() {
   const containers = useContainers();
   const { data: teams } = useSuspenseQuery(teamsQuery);
-  const [searchText, setSearchText] = useState('');
+  const [storedSearchText = '', storeSearchText] = useSearchParam('search');
+  // The input needs its own state, because the URL updates asynchronously.
+  const [searchText, setSearchText] = useState(storedSearchText);
   const [status, setStatus] = useSearchParam(
     'status',
     STATUS_OPTIONS.map(({ value }) => value),
@@ -33,6 +35,11 @@ export function ContainersPage() {
   const [sort, setSort] = useState<ContainerSort>({ field: 'fillPct', direction: 'descending' });
   const filter: ContainerFilter = { searchText: useDeferredValue(searchText), status, stream, teamId };
   const rows = useContainerRows(containers, filter, sort);
+
+  function changeSearchText(text: string) {
+    setSearchText(text);
+    storeSearchText(text || undefined);
+  }
 
   if (containers.length === 0) {
     return (
@@ -53,7 +60,11 @@ export function ContainersPage() {
   return (
     <Card>
       <div className="filter-bar">
-        <SearchFilter label="Search label, address or sensor" value={searchText} onChange={setSearchText} />
+        <SearchFilter
+          label="Search label, address or sensor"
+          value={searchText}
+          onChange={changeSearchText}
+        />
         <SelectFilter
           label="Status"
           allLabel="All statuses"

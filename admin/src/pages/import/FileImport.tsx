@@ -124,8 +124,8 @@ export function FileImport({ kind, file, onClose }: FileImportProps) {
       {preview.data && !upload.isSuccess && !upload.isPending && (
         <>
           <ColumnMapping kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
-          <FileSettings kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
           {result && <PreviewRows kind={kind} result={result} />}
+          <FileSettings kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
         </>
       )}
       {result && <RejectedRows result={result} />}

@@ -25,7 +25,7 @@ export const FIELD_LABELS: Record<string, string> = {
   position: 'Position in one column',
   address: 'Address',
   capacityL: 'Capacity (L)',
-  dueThresholdPct: 'Due at (%)',
+  dueThresholdPct: 'Threshold (%)',
   sensorId: 'Sensor ID',
   emptyDistanceMm: 'Distance when empty',
   fullDistanceMm: 'Distance when full',

@@ -75,6 +75,9 @@ export function UnconfirmedCollections({ containers }: { containers: Container[]
           <FillLevel container={container} />
         </li>
       ))}
+      {unconfirmedContainers.length > ROW_COUNT && (
+        <li className="muted">and {formatNumber(unconfirmedContainers.length - ROW_COUNT)} more</li>
+      )}
     </ul>
   );
 }

@@ -50,7 +50,7 @@ export function NewPlanModal({ vehicles, teams, users, onClose }: NewPlanModalPr
   return (
     <FormModal
       title="Plan the day"
-      description="Covers the due, overflowing and unconfirmed containers that no other crew has."
+      description="For due, overflowing and unconfirmed containers on no other route."
       form={form}
       submitLabel="Start planning"
       onSubmit={(input) => httpClient.post<{ id: string }>('/plans', input)}

@@ -15,7 +15,11 @@ export function RelocationMap({ report, newPosition }: { report: Report; newPosi
     oldPosition && `${formatNumber(Math.round(computeDistanceMeters(oldPosition, newPosition)))} m away`;
 
   return (
-    <MapView label="Map of the new position" fitPositions={[newPosition, oldPosition ?? newPosition]}>
+    <MapView
+      label="Map of the new position"
+      fitPositions={[newPosition, oldPosition ?? newPosition]}
+      maxFitZoom={18}
+    >
       <BackdropLayer />
       {oldPosition && <MapMarker position={oldPosition} icon={MdDeleteOutline} label="On record" />}
       <MapMarker position={newPosition} icon={MdPlace} label={joinDetails('Reported', distanceText)} />

@@ -1,0 +1,48 @@
+import axe from 'axe-core';
+import type { Page } from 'playwright-core';
+import { beforeAll, describe, expect, test } from 'vitest';
+import { launchChromium } from '../../dev/src/chromium';
+import { publishDemoPlan, submitSignInForm } from '../../dev/src/consoleSetup';
+import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../dev/src/demo/demoLogins';
+import { startDemoServer } from '../../dev/src/demo/demoServer';
+import { CONSOLE_SCENARIOS, showScenario, waitUntilLoaded } from '../../dev/src/screenshots/consoleScenarios';
+
+let page: Page;
+
+beforeAll(async () => {
+  const server = await startDemoServer({ port: 0, host: '127.0.0.1' });
+  const browser = await launchChromium();
+  await publishDemoPlan(server.url);
+  page = await browser.newPage({ baseURL: `${server.url}/admin/` });
+  return async () => {
+    await browser.close();
+    await server.close();
+  };
+});
+
+async function listViolations() {
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
+  return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
+}
+
+test('sign-in passes axe', async () => {
+  await page.goto('./');
+  await waitUntilLoaded(page);
+
+  expect(await listViolations()).toEqual([]);
+});
+
+describe('signed in', () => {
+  beforeAll(async () => {
+    await page.goto('./');
+    await submitSignInForm(page, DEMO_SUPERVISOR.email, DEMO_PASSWORD);
+    await page.getByRole('navigation').waitFor();
+  });
+
+  test.for(CONSOLE_SCENARIOS)('$name passes axe', async (scenario) => {
+    await showScenario(page, scenario);
+
+    expect(await listViolations()).toEqual([]);
+  });
+});
