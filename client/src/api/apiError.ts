@@ -33,8 +33,7 @@ const NETWORK_AUTHENTICATION_REQUIRED = 511;
 /** Returns null for a successful response of the API. */
 export function findResponseError({ status, headers, data }: AxiosResponse<unknown>): ApiError | null {
   const isJson = String(headers['content-type']).startsWith('application/json') && typeof data === 'object';
-  const hasNoContent = (status === 202 || status === 204) && !data;
-  if (hasNoContent || (status < 300 && isJson)) return null;
+  if (status === 204 || (status < 300 && isJson)) return null;
 
   const body = errorResponseSchema.safeParse(data).data?.error;
   const message = body?.message ?? `Unexpected response with HTTP status ${status}`;

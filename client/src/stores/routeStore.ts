@@ -28,6 +28,8 @@ export const routeSchema = z.object({
   pendingStops: z.array(routeStopSchema),
   /** From all legs, oldest first. */
   finishedStops: z.array(finishedStopSchema),
+  /** The user's own edits, which a refresh of the route's source must not reverse. */
+  addedStopIds: z.array(z.string()),
   removedStopIds: z.array(z.string()),
   /** This many leading `pendingStops` keep their order when the route is recomputed. */
   fixedStopCount: z.int(),

@@ -6,6 +6,7 @@ export function createRoute(source: Route['source']): Route {
     source,
     pendingStops: [],
     finishedStops: [],
+    addedStopIds: [],
     removedStopIds: [],
     fixedStopCount: 0,
     isStarted: false,
@@ -50,6 +51,7 @@ export function appendStop(route: Route, stop: RouteStop): Route {
   return {
     ...route,
     pendingStops: [...route.pendingStops, stop],
+    addedStopIds: [...route.addedStopIds, stop.id],
     finishedStops: route.finishedStops.filter(({ id }) => id !== stop.id),
   };
 }

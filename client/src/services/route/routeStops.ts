@@ -1,4 +1,4 @@
-import { needsEmptying, type PublishedRoute } from '@fillway/core';
+import { needsEmptying, type PlanStop, type PublishedRoute } from '@fillway/core';
 import { selectContainer, type ContainerState, type LocalContainer } from '../../stores/containerStore';
 import type { Route, RouteStop } from '../../stores/routeStore';
 import { dropStop, finishStop, reopenStop } from './routeEdits';
@@ -18,6 +18,11 @@ function isCompleted(container: LocalContainer | undefined, stop: RouteStop): bo
   return container !== undefined && hasCollection(container, stop) && !needsEmptying(container.status);
 }
 
+/** A route can visit one disposal site several times, so the site's id alone is not unique. */
+function getStopId({ kind, id, arrivalSeconds }: PlanStop): string {
+  return kind === 'container' ? id : `${id}-${arrivalSeconds}`;
+}
+
 /** The stops that neither the server nor the container cache knows to be finished, in planned order. */
 export function listOpenPublishedStops(
   publishedRoute: PublishedRoute,
@@ -25,19 +30,20 @@ export function listOpenPublishedStops(
 ): RouteStop[] {
   const { stream, stops, publishedAt } = publishedRoute;
   const earliestCollectionMs = Date.parse(publishedAt);
-  return stops.flatMap(({ kind, id, label, address, lat, lng, state, arrivalSeconds }) => {
-    // A route can visit one disposal site several times, so the site's id is not unique.
-    const ids =
-      kind === 'container' ? { id, containerId: id } : { id: `${id}-${arrivalSeconds}`, containerId: null };
-    const stop = { ...ids, label, address, stream, lat, lng, earliestCollectionMs };
-    return state === 'pending' && !isCompleted(selectContainer(containers, stop.id), stop) ? [stop] : [];
+  return stops.flatMap((planStop) => {
+    const { kind, label, address, lat, lng, state } = planStop;
+    const id = getStopId(planStop);
+    const containerId = kind === 'container' ? id : null;
+    const stop = { id, containerId, label, address, stream, lat, lng, earliestCollectionMs };
+    return state === 'pending' && !isCompleted(selectContainer(containers, id), stop) ? [stop] : [];
   });
 }
 
-/** Drops the pending containers that a later plan has moved to another route. */
+/** Drops the pending stops that the published route has lost to a later plan. */
 export function dropReassignedStops(route: Route, { stops }: PublishedRoute): Route {
+  const publishedStopIds = stops.map(getStopId);
   return route.pendingStops
-    .filter(({ containerId }) => containerId !== null && !stops.some(({ id }) => id === containerId))
+    .filter(({ id }) => !publishedStopIds.includes(id) && !route.addedStopIds.includes(id))
     .reduce((nextRoute, { id }) => dropStop(nextRoute, id), route);
 }
 

@@ -1,0 +1,170 @@
+import { HOUR_MS, MINUTE_MS } from '@fillway/core';
+import { describe, expect, test } from 'vitest';
+import { TEST_PASSWORD } from '../../../server/tests/support/seed';
+import { startTestServer } from '../../../server/tests/support/testServer';
+import { startPhone } from './support/phone';
+import { addDueContainer, expireSessions, listStoredItems } from './support/serverActions';
+
+describe('sign-in', () => {
+  test.each([
+    { password: 'wrong', isDisabled: false, condition: 'online', expectedOutcome: 'wrong_credentials' },
+    { password: TEST_PASSWORD, isDisabled: true, condition: 'online', expectedOutcome: 'account_disabled' },
+    { password: TEST_PASSWORD, isDisabled: false, condition: 'offline', expectedOutcome: 'offline' },
+    { password: TEST_PASSWORD, isDisabled: false, condition: 'captive_portal', expectedOutcome: 'offline' },
+  ])(
+    'ends as $expectedOutcome on a network that is $condition',
+    async ({ password, isDisabled, condition, expectedOutcome }) => {
+      const server = await startTestServer();
+      const { email } = server.addUser({ isDisabled });
+      const phone = await startPhone(server, { user: null });
+      await phone.setNetwork(condition);
+
+      expect(await phone.app.session.signIn({ email, password })).toBe(expectedOutcome);
+    },
+  );
+
+  test('reports a domain that has no single sign-on', async () => {
+    const phone = await startPhone(await startTestServer(), { user: null });
+
+    expect(await phone.app.session.signInWithSso('collector@city.example')).toBe('sso_not_configured');
+  });
+
+  test('asks for the location and notification permissions', async () => {
+    const phone = await startPhone(await startTestServer(), {
+      prepareDevice({ location, notifications }) {
+        location.permissionStatus = 'undetermined';
+        Object.assign(notifications, { permissionStatus: 'undetermined', promptResult: 'denied' });
+      },
+    });
+
+    expect(phone.services.position.store.getState().access.permissionStatus).toBe('granted');
+    expect(phone.services.notifications.store.getState().permissionStatus).toBe('denied');
+  });
+});
+
+describe('a session', () => {
+  test('ends silently at a 401 and loses its token', async () => {
+    const phone = await startPhone(await startTestServer());
+    expireSessions(phone.server);
+
+    await phone.services.containers.syncContainers();
+
+    expect(phone.services).toBeNull();
+    expect(phone.device.secureStorage.values.size).toBe(0);
+  });
+
+  test('is revoked on the server at sign-out', async () => {
+    const phone = await startPhone(await startTestServer());
+    const { api } = phone.services;
+
+    await phone.app.session.signOut();
+    await phone.waitUntilIdle();
+
+    await expect(api.getCurrentUser()).rejects.toMatchObject({ httpStatus: 401 });
+  });
+
+  test('is not ended by a 401 for an earlier session', async () => {
+    const phone = await startPhone(await startTestServer());
+    const earlierApi = phone.services.api;
+    await phone.app.session.signOut();
+    await phone.signIn(phone.server.supervisor);
+
+    await expect(earlierApi.getCurrentUser()).rejects.toThrow();
+
+    expect(phone.services.account.store.getState().user.name).toBe('Sam Supervisor');
+  });
+
+  test('is restored once a locked keychain becomes readable', async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.device.secureStorage.isReadable = false;
+    await phone.restartApp();
+
+    phone.device.secureStorage.isReadable = true;
+    await phone.setForeground(true);
+
+    expect(phone.services.account.store.getState().user.name).toBe('Cleo Collector');
+  });
+
+  test('does not survive a reinstall that kept the keychain', async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.device.storage.values.clear();
+
+    await phone.restartApp();
+
+    expect(phone.services).toBeNull();
+    expect(phone.device.secureStorage.values.size).toBe(0);
+  });
+
+  test("keeps a user's filters and preferences from the next user", async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.services.due.setFilters({ stream: 'trash' });
+    phone.services.preferences.updatePreferences({ unitSystem: 'us' });
+
+    await phone.app.session.signOut();
+    await phone.signIn(phone.server.supervisor);
+
+    expect(phone.services.due.store.getState().filters.stream).toBeNull();
+    expect(phone.services.preferences.store.getState().unitSystem).toBe('metric');
+  });
+
+  test('learns of a changed role when the app is opened 15 minutes later', async () => {
+    const server = await startTestServer();
+    const phone = await startPhone(server);
+    const supervisor = await server.signIn('supervisor');
+    await supervisor.patch(`/users/${server.collector.id}`).send({ role: 'supervisor' }).expect(200);
+    await phone.setForeground(false);
+
+    await phone.advanceTime(15 * MINUTE_MS);
+    await phone.setForeground(true);
+
+    expect(phone.services.account.store.getState().user.role).toBe('supervisor');
+  });
+
+  test('restores the alert feed offline, even after its last fetch failed', async () => {
+    const phone = await startPhone(await startTestServer());
+    const { queryClient, api } = phone.services;
+    const query = { queryKey: ['alerts'], queryFn: () => api.getAlertPage({}), staleTime: 0 };
+    await queryClient.fetchQuery(query);
+    await phone.setNetwork('offline');
+    await queryClient.prefetchQuery(query);
+
+    await phone.restartApp();
+
+    expect(phone.services.queryClient.getQueryData(['alerts'])).toEqual({
+      items: [],
+      nextCursor: null,
+      unreadCount: 0,
+    });
+  });
+});
+
+describe('a phone whose clock is 2 hours fast', () => {
+  async function startScenario() {
+    const server = await startTestServer();
+    const container = addDueContainer(server, 'A', 100, {
+      fillPct: 40,
+      lastReadingAt: '2026-03-02T07:00:00.000Z',
+    });
+    const phone = await startPhone(server, { clockErrorMs: 2 * HOUR_MS });
+    await phone.setNetwork('offline');
+    await phone.restartApp();
+    return { server, container, phone };
+  }
+
+  test("computes statuses and ages by the server's time, also after an offline start", async () => {
+    const { phone, container } = await startScenario();
+
+    expect(phone.findContainer(container).status).toBe('ok');
+    expect(phone.app.clock.store.getState().now.toISOString()).toBe('2026-03-02T12:00:00.000Z');
+  });
+
+  test("dates a collection by the server's time", async () => {
+    const { server, phone, container } = await startScenario();
+    await phone.markCollected(container);
+    await phone.advanceTime(3 * HOUR_MS);
+
+    await phone.setNetwork('online');
+
+    expect(await listStoredItems(server, '/collections')).toMatchObject([{ at: '2026-03-02T12:00:00.000Z' }]);
+  });
+});
