@@ -95,13 +95,13 @@ export function readBoolean(source: RowSource, row: Row, field: ImportField): bo
 
 function selectValue(source: RowSource, field: NumericField, cell: unknown, parts: QuantityText): number {
   const { valueWithDecimalPoint, valueWithDecimalComma } = parts;
-  const { decimalSeparator, epsg } = source.query;
+  const { decimalSeparator } = source.query;
   const quantity = FIELD_QUANTITIES[field];
-  const canReachThousands =
-    quantity === 'length' || quantity === 'volume' || (quantity === 'angle' && epsg !== undefined);
-  if (valueWithDecimalPoint === valueWithDecimalComma || !canReachThousands) return getDecimalValue(parts);
-  if (decimalSeparator !== undefined)
+  if (decimalSeparator !== undefined) {
     return decimalSeparator === 'point' ? valueWithDecimalPoint : valueWithDecimalComma;
+  }
+  const canReachThousands = quantity === 'length' || quantity === 'volume';
+  if (valueWithDecimalPoint === valueWithDecimalComma || !canReachThousands) return getDecimalValue(parts);
   throw new OptionRequiredError(
     'decimalSeparator',
     `${describeCell(source, field, cell)} is ambiguous. Set decimalSeparator=point for ${valueWithDecimalPoint}, or decimalSeparator=comma for ${valueWithDecimalComma}.`,
