@@ -57,16 +57,17 @@ function findColumnByName(
   unusedColumns: UnusedColumns,
   field: ImportField,
 ): Column | undefined {
-  let matches: { column: Column; rank: number }[] = [];
+  const matches: { column: Column; rank: number }[] = [];
   for (const [column, name] of unusedColumns) {
     const match = matchColumnName(field, name);
     if (match !== undefined) matches.push({ column, rank: column.name === field ? -1 : match.rank });
   }
   if (matches.length <= 1) return matches[0]?.column;
   // GIS exports include every column of their schema, also those that nobody has filled.
-  matches = matches.filter(({ column }) => listSampleValues(table, column).length > 0);
-  const bestRank = Math.min(...matches.map(({ rank }) => rank));
-  const bestColumns = matches.filter(({ rank }) => rank === bestRank).map(({ column }) => column);
+  const filledMatches = matches.filter(({ column }) => listSampleValues(table, column).length > 0);
+  const candidates = filledMatches.length > 0 ? filledMatches : matches;
+  const bestRank = Math.min(...candidates.map(({ rank }) => rank));
+  const bestColumns = candidates.filter(({ rank }) => rank === bestRank).map(({ column }) => column);
   return getOnlyColumn(field, bestColumns);
 }
 

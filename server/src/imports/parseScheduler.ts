@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type ImportKind, SECOND_MS } from '@fillway/core';
 import pLimit from 'p-limit';
-import { ApiError } from '../errors';
+import { ApiError, TooManyRequestsError } from '../errors';
 import { startWorker } from '../workers/startWorker';
 import { UploadLimitError } from './importErrors';
 import { type ItemsByKind, type ParsedUpload, parseUpload, type Upload } from './parseUpload';
@@ -12,6 +12,7 @@ const MAX_INLINE_ITEM_LIST_BYTES = 2_500_000;
 const ITEM_LIST_START_PATTERN = /^\s*\{\s*"items"/;
 const WORKER_HEAP_MEGABYTES = 512;
 const WORKER_TIMEOUT_SECONDS = 300;
+const MAX_QUEUED_UPLOAD_COUNT = 10;
 
 /** One worker at a time bounds the memory of the process. */
 const runExclusively = pLimit(1);
@@ -51,6 +52,10 @@ export async function scheduleParsing<Kind extends ImportKind>(
 ): Promise<ParsedUpload<ItemsByKind[Kind]>> {
   if (isSmallUpload(upload)) return parseUpload(upload);
 
+  if (runExclusively.pendingCount >= MAX_QUEUED_UPLOAD_COUNT) {
+    const limit = MAX_QUEUED_UPLOAD_COUNT;
+    throw new TooManyRequestsError(`The limit of ${limit} queued uploads is reached; retry later`, { limit });
+  }
   const result = await runExclusively(runParseWorker, upload);
   if ('refusal' in result) {
     const { status, code, message, details } = result.refusal;
