@@ -25,9 +25,10 @@ function buildFeedSql({ role }: User): string {
     : '(SELECT alert_id AS id, at FROM alert_recipients WHERE user_id = @userId) AS feed';
 }
 
-function buildAlertsSql(user: User): string {
+/** `timeTable` decides which index orders the rows: the feed's, or the container's. */
+function buildAlertsSql(user: User, timeTable: 'feed' | 'alerts' = 'feed'): string {
   return `
-    SELECT feed.id, feed.at, rule_id AS ruleId, rule_name AS ruleName, container_id AS containerId,
+    SELECT ${timeTable}.id, ${timeTable}.at, rule_id AS ruleId, rule_name AS ruleName, container_id AS containerId,
       label AS containerLabel, address AS containerAddress, fill_pct AS currentFillPct,
       event_type AS eventType, value, feed.id <= ${READ_CURSOR} OR ${IS_READ_SINGLY} AS read
     FROM ${buildFeedSql(user)}
@@ -45,7 +46,7 @@ function toAlert(row: AlertRow): Alert {
 
 export function listAlerts(database: Database, user: User, query: AlertQuery): Page<Alert> {
   const { eventType, containerId } = query;
-  const sql = `${buildAlertsSql(user)}
+  const sql = `${buildAlertsSql(user, containerId === undefined ? 'feed' : 'alerts')}
     WHERE ${eventType === undefined ? 'TRUE' : 'event_type = @eventType'}
       AND ${containerId === undefined ? 'TRUE' : 'container_id = @containerId'}`;
   const parameters = { ...toParameters(user), eventType, containerId };

@@ -1,66 +1,61 @@
-import {
-  type Alert,
-  type AlertRule,
-  type Container,
-  HOUR_MS,
-  resolveRecipients,
-  selectPushes,
-} from '@fillway/core';
+import { type Alert, type AlertRule, HOUR_MS, resolveRecipients, selectPushes } from '@fillway/core';
 import type { AppContext } from '../context';
 import { insertAlert } from '../models/alertModel';
+import { getContainerSummary } from '../models/containerModel';
 import { getOrganization } from '../models/organizationModel';
 import { listUserIdsByRole, listUserIdsByTeams } from '../models/userModel';
 import { notifyUsers } from './notificationService';
 
-type AlertContainer = Pick<Container, 'id' | 'label' | 'teamId'>;
 type PushableAlert = Pick<Alert, 'id' | 'containerId' | 'containerLabel' | 'eventType' | 'value' | 'at'>;
 
-/** The alerts of one request or job run by recipient, collected so that many of them become one push. */
-export type PendingPushes = Map<string, PushableAlert[]>;
+/** Raises the alerts of one request or job run. It holds their pushes back, so that many can become one. */
+export class AlertDispatcher {
+  private readonly pushableAlertsByUserId = new Map<string, PushableAlert[]>();
+  private readonly recipientIdsByAudience = new Map<string, string[]>();
 
-function listRecipientIds({ database }: AppContext, rule: AlertRule, container: AlertContainer): string[] {
-  const { roles, teamIds } = resolveRecipients(rule.recipients, container.teamId);
-  const roleMemberIds = roles.flatMap((role) => listUserIdsByRole(database, rule.orgId, role));
-  return [...new Set([...roleMemberIds, ...listUserIdsByTeams(database, rule.orgId, teamIds)])];
-}
+  constructor(private readonly context: AppContext) {}
 
-/** Adds an alert to the feed and, unless its reading arrived more than sensorTimeoutHours late, to `pendingPushes`. */
-export function raiseAlert(
-  context: AppContext,
-  pendingPushes: PendingPushes,
-  {
-    rule,
-    container,
-    value,
-    atMs,
-  }: { rule: AlertRule; container: AlertContainer; value: number | null; atMs: number },
-): void {
-  const { database, clock } = context;
-  const recipientIds = listRecipientIds(context, rule, container);
-  const event = { containerId: container.id, value, at: new Date(atMs).toISOString() };
-  const id = insertAlert(database, rule, event, recipientIds);
-  if (clock().getTime() - atMs > getOrganization(database, rule.orgId).sensorTimeoutHours * HOUR_MS) return;
+  /** An alert that is raised more than sensorTimeoutHours after `atMs` is stored but not pushed. */
+  raiseAlert(rule: AlertRule, containerId: string, value: number | null, atMs: number): void {
+    const { database, clock } = this.context;
+    const { label: containerLabel, teamId } = getContainerSummary(database, rule.orgId, containerId);
+    const recipientIds = this.listRecipientIds(rule, teamId);
+    const at = new Date(atMs).toISOString();
+    const id = insertAlert(database, rule, { containerId, value, at }, recipientIds);
+    if (clock().getTime() - atMs > getOrganization(database, rule.orgId).sensorTimeoutHours * HOUR_MS) return;
 
-  const alert = { ...event, id, containerLabel: container.label, eventType: rule.eventType };
-  for (const userId of recipientIds) {
-    const alerts = pendingPushes.get(userId) ?? [];
-    alerts.push(alert);
-    pendingPushes.set(userId, alerts);
+    const alert = { id, containerId, containerLabel, eventType: rule.eventType, value, at };
+    for (const userId of recipientIds) {
+      const alerts = this.pushableAlertsByUserId.get(userId) ?? [];
+      alerts.push(alert);
+      this.pushableAlertsByUserId.set(userId, alerts);
+    }
   }
-}
 
-/** Call it inside runTransaction. */
-export function notifyRecipients(context: AppContext, pendingPushes: PendingPushes): void {
-  for (const [userId, alerts] of pendingPushes) {
-    const { separateAlerts, summarizedCount } = selectPushes(alerts);
-    for (const { id, containerId, containerLabel, eventType, value } of separateAlerts) {
-      notifyUsers(context, [userId], {
-        type: 'alert',
-        data: { alertId: id, containerId, containerLabel, eventType, value },
-      });
+  /** Call it once, inside runTransaction, after the last alert. */
+  notifyRecipients(): void {
+    for (const [userId, alerts] of this.pushableAlertsByUserId) {
+      const { separateAlerts, summarizedCount } = selectPushes(alerts);
+      for (const { id, containerId, containerLabel, eventType, value } of separateAlerts) {
+        const data = { alertId: id, containerId, containerLabel, eventType, value };
+        notifyUsers(this.context, [userId], { type: 'alert', data });
+      }
+      if (summarizedCount > 0) {
+        notifyUsers(this.context, [userId], { type: 'alert_summary', data: { alertCount: summarizedCount } });
+      }
     }
-    if (summarizedCount > 0) {
-      notifyUsers(context, [userId], { type: 'alert_summary', data: { alertCount: summarizedCount } });
+  }
+
+  private listRecipientIds({ orgId, recipients }: AlertRule, containerTeamId: string): string[] {
+    const { database } = this.context;
+    const { roles, teamIds } = resolveRecipients(recipients, containerTeamId);
+    const audience = [orgId, ...roles, ...teamIds].join();
+    let recipientIds = this.recipientIdsByAudience.get(audience);
+    if (recipientIds === undefined) {
+      const roleMemberIds = roles.flatMap((role) => listUserIdsByRole(database, orgId, role));
+      recipientIds = [...new Set([...roleMemberIds, ...listUserIdsByTeams(database, orgId, teamIds)])];
+      this.recipientIdsByAudience.set(audience, recipientIds);
     }
+    return recipientIds;
   }
 }

@@ -13,7 +13,7 @@ import {
   type SensorState,
   updateSensorState,
 } from '../models/sensorStateModel';
-import { notifyRecipients, type PendingPushes } from './alertService';
+import { AlertDispatcher } from './alertService';
 import { issueUpdatedAt } from './containerSyncService';
 import { applySensorMessage, type MessageContext } from './sensorMessageService';
 
@@ -34,12 +34,12 @@ interface ReadingRequest {
   context: IngestContext;
   orgId: string;
   result: ReadingResult;
-  pendingPushes: PendingPushes;
+  alerts: AlertDispatcher;
 }
 
 function createRequest(context: IngestContext, orgId: string): ReadingRequest {
   const result = { acceptedCount: 0, duplicateCount: 0, missingFillCount: 0, rejectedCount: 0, errors: [] };
-  return { context, orgId, result, pendingPushes: new Map() };
+  return { context, orgId, result, alerts: new AlertDispatcher(context) };
 }
 
 function rejectMessage(result: ReadingResult, error: RowError): void {
@@ -87,11 +87,11 @@ function rejectFutureTime({ result }: ReadingRequest, { rowNumber, atMs }: Senso
   rejectMessage(result, { rowNumber, field: 'at', message });
 }
 
-function createMessageContext({ context, orgId, pendingPushes }: ReadingRequest): MessageContext {
+function createMessageContext({ context, orgId, alerts }: ReadingRequest): MessageContext {
   const { database } = context;
   return {
-    context,
-    pendingPushes,
+    database,
+    alerts,
     rules: listEnabledAlertRules(database, orgId),
     history: {
       findLowestFillPct: (...parameters) => findLowestFillPct(database, ...parameters),
@@ -128,7 +128,7 @@ function previewBatch(request: ReadingRequest, messages: SensorMessage[]): void 
   const { database } = request.context;
   database.exec('BEGIN IMMEDIATE');
   try {
-    storeBatch({ ...request, pendingPushes: new Map() }, messages);
+    storeBatch({ ...request, alerts: new AlertDispatcher(request.context) }, messages);
   } finally {
     if (database.inTransaction) database.exec('ROLLBACK');
   }
@@ -146,7 +146,7 @@ export function applyReadings(
       request,
       messages.toSorted((first, second) => first.atMs - second.atMs),
     );
-    notifyRecipients(context, request.pendingPushes);
+    request.alerts.notifyRecipients();
   });
   return request.result;
 }
@@ -164,6 +164,6 @@ export async function applyReadingBatches(
     else runTransaction(context, () => storeBatch(request, messages));
     await yieldToEventLoop();
   }
-  runTransaction(context, () => notifyRecipients(context, request.pendingPushes));
+  runTransaction(context, () => request.alerts.notifyRecipients());
   return request.result;
 }

@@ -8,22 +8,21 @@ import {
   type SensorMessage,
   updateFillTrend,
 } from '@fillway/core';
-import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
 import { clearCollectedAlertStates, saveAlertState } from '../models/alertStateModel';
 import { confirmCollections } from '../models/collectionModel';
 import { insertReading } from '../models/readingModel';
 import type { SensorState } from '../models/sensorStateModel';
-import { raiseAlert, type PendingPushes } from './alertService';
+import type { AlertDispatcher } from './alertService';
 
 /** unusableRatio is a running mean over about this many messages. */
 const HEALTH_WINDOW_MESSAGE_COUNT = 24;
 
 export interface MessageContext {
-  context: AppContext;
+  database: Database;
   rules: AlertRule[];
   history: AlertHistory;
-  pendingPushes: PendingPushes;
+  alerts: AlertDispatcher;
   changedSensors: Set<SensorState>;
 }
 
@@ -84,32 +83,25 @@ function confirmCollection(database: Database, sensor: SensorState, { atMs, fill
   const at = new Date(atMs).toISOString();
   if (!confirmCollections(database, sensor.id, at)) return;
   for (const ruleId of clearCollectedAlertStates(database, sensor.id, at))
-    sensor.alertStateByRuleId[ruleId] = null;
+    sensor.alertStateByRuleId.delete(ruleId);
 }
 
 function applyRules(
-  { context, rules, history, pendingPushes }: MessageContext,
+  { database, rules, history, alerts }: MessageContext,
   sensor: SensorState,
   measurement: Measurement,
 ): void {
   for (const rule of rules) {
-    const previousState = sensor.alertStateByRuleId[rule.id] ?? null;
+    const previousState = sensor.alertStateByRuleId.get(rule.id) ?? null;
     // A container that moves out of a rule's scope loses that rule's active state.
     const { state, alert } = isInScope(rule, sensor)
       ? evaluateRule({ rule, container: sensor, state: previousState, measurement, history })
       : { state: null, alert: null };
     if (state !== previousState) {
-      sensor.alertStateByRuleId[rule.id] = state;
-      saveAlertState(context.database, sensor.id, rule, state);
+      sensor.alertStateByRuleId.set(rule.id, state);
+      saveAlertState(database, sensor.id, rule, state);
     }
-    if (alert !== null) {
-      raiseAlert(context, pendingPushes, {
-        rule,
-        container: sensor,
-        value: alert.value,
-        atMs: measurement.atMs,
-      });
-    }
+    if (alert !== null) alerts.raiseAlert(rule, sensor.id, alert.value, measurement.atMs);
   }
 }
 
@@ -119,7 +111,7 @@ export function applySensorMessage(
   sensor: SensorState,
   message: SensorMessage,
 ): MessageOutcome {
-  const { database } = messageContext.context;
+  const { database } = messageContext;
   const measurement = createMeasurement(message, sensor);
   const hasFill = measurement.fillPct !== null || measurement.overflow === true;
   if (!insertReading(database, sensor.id, measurement)) return hasFill ? 'duplicate' : 'missingFill';

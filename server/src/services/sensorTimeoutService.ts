@@ -6,7 +6,7 @@ import { runTransaction } from '../database/transaction';
 import { listEnabledAlertRules } from '../models/alertRuleModel';
 import { listTimedOutContainers, saveAlertState } from '../models/alertStateModel';
 import { getOrganization, listOrganizations } from '../models/organizationModel';
-import { notifyRecipients, raiseAlert, type PendingPushes } from './alertService';
+import { AlertDispatcher } from './alertService';
 import { touchContainers } from './containerSyncService';
 
 const BATCH_SIZE = 500;
@@ -14,7 +14,7 @@ const BATCH_SIZE = 500;
 interface TimeoutRun {
   context: AppContext;
   now: Date;
-  pendingPushes: PendingPushes;
+  alerts: AlertDispatcher;
 }
 
 function listTimeoutRules({ database }: AppContext, orgId: string): AlertRule[] {
@@ -23,7 +23,7 @@ function listTimeoutRules({ database }: AppContext, orgId: string): AlertRule[] 
 
 /** Returns the `afterId` of the next batch, or null after the last batch. */
 function raiseBatch(
-  { context, now, pendingPushes }: TimeoutRun,
+  { context, now, alerts }: TimeoutRun,
   orgId: string,
   ruleId: string,
   afterId: string,
@@ -39,7 +39,7 @@ function raiseBatch(
   for (const container of containers) {
     const value = Math.floor(computeElapsedMs(container.lastReadingAt, now) / HOUR_MS);
     saveAlertState(database, container.id, rule, { firedAtMs: now.getTime(), clearingSinceMs: null });
-    raiseAlert(context, pendingPushes, { rule, container, value, atMs: now.getTime() });
+    alerts.raiseAlert(rule, container.id, value, now.getTime());
   }
   touchContainers(
     context,
@@ -51,7 +51,7 @@ function raiseBatch(
 
 /** Fires the sensor_offline rules of every organisation. */
 export async function raiseSensorTimeoutAlerts(context: AppContext): Promise<void> {
-  const run: TimeoutRun = { context, now: context.clock(), pendingPushes: new Map() };
+  const run: TimeoutRun = { context, now: context.clock(), alerts: new AlertDispatcher(context) };
   const rules = listOrganizations(context.database).flatMap(({ id }) => listTimeoutRules(context, id));
   for (const { id: ruleId, orgId } of rules) {
     let nextAfterId: string | null = '';
@@ -61,5 +61,5 @@ export async function raiseSensorTimeoutAlerts(context: AppContext): Promise<voi
       nextAfterId = runTransaction(context, () => raiseBatch(run, orgId, ruleId, afterId));
     }
   }
-  runTransaction(context, () => notifyRecipients(context, run.pendingPushes));
+  runTransaction(context, () => run.alerts.notifyRecipients());
 }

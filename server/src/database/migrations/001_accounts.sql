@@ -26,6 +26,7 @@ CREATE TABLE users (
 ) STRICT;
 
 CREATE INDEX users_by_name ON users (org_id, name, id);
+CREATE INDEX users_by_role ON users (org_id, role);
 
 CREATE TABLE team_members (
   team_id TEXT NOT NULL REFERENCES teams (id) ON DELETE CASCADE,
