@@ -33,7 +33,8 @@ const SPANISH_USAGE: typeof ENGLISH_USAGE = {
 const config: ExpoConfig = {
   name: 'Fillway',
   slug: 'fillway',
-  scheme: 'fillway',
+  // Identity providers require a reverse-domain scheme in the redirect URI (RFC 8252).
+  scheme: 'org.fillway.app',
   version: '1.0.0',
   platforms: ['ios', 'android'],
   orientation: 'portrait',

@@ -19,7 +19,7 @@ import { createSsoBrowser } from './ssoBrowser';
 import { secureStorage, storage } from './storage';
 
 /** Registered with each identity provider. Its scheme is set in app.config.ts. */
-const SSO_REDIRECT_URI = 'fillway://sso';
+const SSO_REDIRECT_URI = 'org.fillway.app://sso';
 
 export function createDependencies(): Dependencies {
   const apiUrl = getApiUrl();

@@ -18,6 +18,8 @@ import { createSsoBrowser } from '../../src/device/ssoBrowser';
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
+// The preset imitates Expo Go, about which expo-notifications complains at import.
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-auth-session');
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random-uuid' }));
@@ -213,7 +215,7 @@ describe('ssoBrowser', () => {
   function authorizeUser(browserResult) {
     AuthRequest.mockReturnValue({ codeVerifier: 'verifier', promptAsync: async () => browserResult });
     exchangeCodeAsync.mockResolvedValue({ idToken: 'id-token' });
-    return createSsoBrowser('fillway://sso').authorizeUser(
+    return createSsoBrowser('org.fillway.app://sso').authorizeUser(
       { issuer: 'https://id.example/', clientId: 'app' },
       'ana@city.example',
     );
@@ -233,7 +235,7 @@ describe('ssoBrowser', () => {
     expect(exchangeCodeAsync.mock.lastCall[0]).toEqual({
       clientId: 'app',
       code: 'code',
-      redirectUri: 'fillway://sso',
+      redirectUri: 'org.fillway.app://sso',
       extraParams: { code_verifier: 'verifier' },
     });
   });
