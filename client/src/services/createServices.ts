@@ -12,10 +12,7 @@ export function createServices(dependencies: Dependencies): Services {
   const i18n = createI18n(dependencies.locale.languageCode);
   const clock = createCorrectedClock(dependencies);
   const session = createSessionManager({ dependencies, clock, i18n });
-  const deviceStore = createStore<DeviceState>(() => ({
-    isConnected: network.isConnected(),
-    isForeground: appState.isForeground(),
-  }));
+  const deviceStore = createStore<DeviceState>(() => ({ isConnected: network.isConnected() }));
 
   async function handleShiftFix(fix: LocationFix): Promise<void> {
     const runtime = await session.loadRuntime();
@@ -29,11 +26,8 @@ export function createServices(dependencies: Dependencies): Services {
   }
 
   const unsubscribeNetwork = network.onChange((isConnected) => deviceStore.setState({ isConnected }));
-  const unsubscribeAppState = appState.onChange((isForeground) => {
-    deviceStore.setState({ isForeground });
-    // A session that was unreadable on a locked phone is readable once the user has opened the app.
-    session.loadRuntime().catch(ignoreError);
-  });
+  // A session that was unreadable on a locked phone is readable once the user has opened the app.
+  const unsubscribeAppState = appState.onChange(() => session.loadRuntime().catch(ignoreError));
   session.loadRuntime().catch(ignoreError);
 
   return {

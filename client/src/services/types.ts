@@ -18,7 +18,6 @@ export type Store<State> = Omit<StoreApi<State>, 'setState'>;
 
 export interface DeviceState {
   isConnected: boolean;
-  isForeground: boolean;
 }
 
 export interface ClockService {

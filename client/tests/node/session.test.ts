@@ -42,7 +42,36 @@ describe('sign-in', () => {
   });
 });
 
+describe('a denied permission', () => {
+  test('for the location leads to the system settings', async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.device.location.permissionStatus = 'denied';
+
+    await phone.services.position.enableLocation();
+
+    expect(phone.device.launcher.settingsOpenCount).toBe(1);
+  });
+
+  test('for notifications leads to the system settings', async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.device.notifications.permissionStatus = 'denied';
+
+    await phone.services.notifications.enableNotifications();
+
+    expect(phone.device.launcher.settingsOpenCount).toBe(1);
+  });
+});
+
 describe('a session', () => {
+  test('has the background task registered until sign-out', async () => {
+    const phone = await startPhone(await startTestServer());
+    expect(phone.device.backgroundSync.isEnabled).toBe(true);
+
+    await phone.app.session.signOut();
+
+    expect(phone.device.backgroundSync.isEnabled).toBe(false);
+  });
+
   test('ends silently at a 401 and loses its token', async () => {
     const phone = await startPhone(await startTestServer());
     expireSessions(phone.server);

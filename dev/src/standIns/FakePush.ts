@@ -1,4 +1,4 @@
-import type { NotificationContent, SubscribeMessage } from '@fillway/core';
+import type { NotificationContent } from '@fillway/core';
 import type {
   NotificationCenter,
   PermissionStatus,
@@ -9,8 +9,6 @@ import { createEmitter } from '../../../client/src/services/emitter';
 
 /** A PushChannel without a server, which emits scripted alerts and collection notices. */
 export class FakePush implements PushChannel {
-  /** The subscription of each `connect` call. */
-  readonly subscriptions: Omit<SubscribeMessage, 'type'>[] = [];
   isConnected = false;
   private lastId = 0;
   private readonly events = createEmitter<PushEvent>();
@@ -30,8 +28,7 @@ export class FakePush implements PushChannel {
     return this.notifications.getPermissionStatus();
   }
 
-  connect(subscription: Omit<SubscribeMessage, 'type'>): void {
-    this.subscriptions.push(subscription);
+  connect(): void {
     this.isConnected = true;
     this.emitEvent({ type: 'subscribed', lastId: this.lastId });
   }

@@ -4,7 +4,7 @@ export const notifications: typeof english = {
   channels: {
     alerts: 'Alertas',
     collections: 'Actividad del equipo',
-    reports: 'Incidencias',
+    reports: 'Informes',
     route: 'Ruta y llegada',
   },
   shift: { title: 'En turno', body: 'Fillway te avisa de las alertas y cuando llegas a una parada.' },
@@ -16,9 +16,9 @@ export const notifications: typeof english = {
   alertSummary: { title: '{{alertCount}} alertas nuevas', body: 'Toca para verlas.' },
   collection: { title: '{{containerLabel}} recogido', body: 'Recogido por {{userName}}' },
   report: {
-    open: 'Nueva incidencia de {{userName}}',
-    resolved: '{{userName}} ha resuelto tu incidencia',
-    rejected: '{{userName}} ha rechazado tu incidencia',
+    open: 'Nuevo informe de {{userName}}',
+    resolved: '{{userName}} ha resuelto tu informe',
+    rejected: '{{userName}} ha rechazado tu informe',
   },
   routePublished: {
     title: 'Tu ruta está lista',

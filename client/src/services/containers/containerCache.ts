@@ -1,9 +1,8 @@
 import { z } from 'zod';
-import type { CachedContainer } from '../../stores/containerStore';
 import { getCacheKey } from '../storage/storageKeys';
 import { listKeys, parseValue, removeKeys, serializeValue } from '../storage/storedValue';
 import type { UserContext } from '../userContext';
-import { decodeContainer, encodeContainer, isContainerRow, type ContainerRow } from './containerRow';
+import { getRowId, isContainerRow, type ContainerRow } from './containerRow';
 
 /** Keeps a chunk far below the 2 MB that Android can read back. */
 const CHUNK_ROW_COUNT = 500;
@@ -25,13 +24,13 @@ const chunkSchema = z.object({
 type Chunk = z.infer<typeof chunkSchema>;
 
 export interface ContainerSnapshot {
-  containers: CachedContainer[];
+  rows: ContainerRow[];
   syncedAt: string | null;
   isComplete: boolean;
 }
 
 export interface ContainerDelta {
-  containers: CachedContainer[];
+  rows: ContainerRow[];
   removedIds: string[];
   syncedAt: string;
 }
@@ -42,45 +41,43 @@ export interface ContainerDelta {
  */
 export interface ContainerCache {
   loadSnapshot(): Promise<ContainerSnapshot>;
-  /** Stores as many of `containers` as fit, in their order. */
-  saveSnapshot(containers: CachedContainer[], syncedAt: string): Promise<void>;
+  /** Stores as many of `rows` as fit, in their order. */
+  saveSnapshot(rows: ContainerRow[], syncedAt: string): Promise<void>;
   /** Resolves to false when the log has no room for `delta` and needs a new snapshot. */
   appendDelta(delta: ContainerDelta): Promise<boolean>;
 }
 
 /** Always returns at least one group, because an empty chunk still records `syncedAt`. */
-function splitContainers(containers: CachedContainer[]): CachedContainer[][] {
-  const groupCount = Math.max(1, Math.ceil(containers.length / CHUNK_ROW_COUNT));
+function splitRows(rows: ContainerRow[]): ContainerRow[][] {
+  const groupCount = Math.max(1, Math.ceil(rows.length / CHUNK_ROW_COUNT));
   return Array.from({ length: groupCount }, (_, index) =>
-    containers.slice(index * CHUNK_ROW_COUNT, (index + 1) * CHUNK_ROW_COUNT),
+    rows.slice(index * CHUNK_ROW_COUNT, (index + 1) * CHUNK_ROW_COUNT),
   );
 }
 
-/** An upper bound on the UTF-8 size, in which a non-ASCII code unit takes at most 3 bytes. */
-function estimateSizeBytes(text: string): number {
-  return text.length + 2 * (text.match(/[\u0080-\uffff]/g)?.length ?? 0);
+function computeSizeBytes(text: string): number {
+  return new TextEncoder().encode(text).length;
 }
 
 export function createContainerCache({ storage, userId, dependencies }: UserContext): ContainerCache {
   const keyPrefix = getCacheKey(userId, 'containers/');
   /** Describes the stored chunks. Empty when the log cannot be continued. */
-  let log: (Pick<Chunk, 'snapshotId' | 'isDelta' | 'isComplete'> & { sizeBytes: number })[] = [];
+  let log: (Pick<Chunk, 'snapshotId' | 'isDelta' | 'isComplete'> & { deltaBytes: number })[] = [];
 
-  function recordChunk({ snapshotId, isDelta, isComplete }: Chunk, sizeBytes: number): void {
-    log.push({ snapshotId, isDelta, isComplete, sizeBytes });
+  function recordChunk({ snapshotId, isDelta, isComplete }: Chunk, text: string): void {
+    log.push({ snapshotId, isDelta, isComplete, deltaBytes: isDelta ? computeSizeBytes(text) : 0 });
   }
 
   /** Resolves to false when it stopped because the chunks of this kind would exceed their capacity. */
-  async function appendChunks(containers: CachedContainer[], header: Omit<Chunk, 'rows'>): Promise<boolean> {
+  async function appendChunks(rows: ContainerRow[], header: Omit<Chunk, 'rows'>): Promise<boolean> {
     const capacityRatio = header.isDelta ? DELTA_CAPACITY_RATIO : SNAPSHOT_CAPACITY_RATIO;
-    let usedBytes = log.reduce((sum, entry) => (entry.isDelta ? sum + entry.sizeBytes : sum), 0);
-    const groups = splitContainers(containers);
+    let usedBytes = log.reduce((sum, entry) => sum + entry.deltaBytes, 0);
+    const groups = splitRows(rows);
     for (const group of groups) {
       const isComplete = header.isComplete && group === groups.at(-1);
-      const chunk = { ...header, isComplete, rows: group.map(encodeContainer) };
+      const chunk = { ...header, isComplete, rows: group };
       const text = serializeValue(chunk);
-      const sizeBytes = estimateSizeBytes(text);
-      usedBytes += sizeBytes;
+      usedBytes += computeSizeBytes(text);
       if (usedBytes > storage.capacityBytes * capacityRatio) return false;
       try {
         await storage.setItem(keyPrefix + log.length, text);
@@ -88,7 +85,7 @@ export function createContainerCache({ storage, userId, dependencies }: UserCont
         log = [];
         throw error;
       }
-      recordChunk(chunk, sizeBytes);
+      recordChunk(chunk, text);
     }
     return true;
   }
@@ -99,7 +96,7 @@ export function createContainerCache({ storage, userId, dependencies }: UserCont
       const texts = await Promise.all(
         keys.map((_, index) => storage.getItem(keyPrefix + index).catch(() => null)),
       );
-      const containersById = new Map<string, CachedContainer>();
+      const rowsById = new Map<string, ContainerRow>();
       let lastChunk: Chunk | undefined;
       for (const text of texts) {
         const chunk = parseValue(text, chunkSchema);
@@ -107,22 +104,22 @@ export function createContainerCache({ storage, userId, dependencies }: UserCont
           log = [];
           break;
         }
-        for (const id of chunk.removedIds) containersById.delete(id);
-        chunk.rows.map(decodeContainer).forEach((container) => containersById.set(container.id, container));
-        recordChunk(chunk, estimateSizeBytes(text));
+        for (const id of chunk.removedIds) rowsById.delete(id);
+        chunk.rows.forEach((row) => rowsById.set(getRowId(row), row));
+        recordChunk(chunk, text);
         lastChunk = chunk;
       }
       const { syncedAt = null, isComplete = false } = lastChunk ?? {};
-      return { containers: [...containersById.values()], syncedAt, isComplete };
+      return { rows: [...rowsById.values()], syncedAt, isComplete };
     },
 
-    async saveSnapshot(containers, syncedAt) {
+    async saveSnapshot(rows, syncedAt) {
       log = [];
       // The first chunk is replaced in one write, so an interruption never leaves the Due list empty.
       const laterKeys = (await listKeys(storage, keyPrefix)).filter((key) => key !== keyPrefix + 0);
       await removeKeys(storage, laterKeys);
       const snapshotId = dependencies.createUuid();
-      await appendChunks(containers, {
+      await appendChunks(rows, {
         snapshotId,
         isDelta: false,
         removedIds: [],
@@ -131,12 +128,12 @@ export function createContainerCache({ storage, userId, dependencies }: UserCont
       });
     },
 
-    async appendDelta({ containers, removedIds, syncedAt }) {
+    async appendDelta({ rows, removedIds, syncedAt }) {
       const lastEntry = log.at(-1);
       const deltaCount = log.filter((entry) => entry.isDelta).length;
       if (lastEntry === undefined || deltaCount >= MAX_DELTA_COUNT) return false;
       const { snapshotId, isComplete } = lastEntry;
-      return appendChunks(containers, { snapshotId, isDelta: true, removedIds, syncedAt, isComplete });
+      return appendChunks(rows, { snapshotId, isDelta: true, removedIds, syncedAt, isComplete });
     },
   };
 }

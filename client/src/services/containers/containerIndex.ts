@@ -1,12 +1,13 @@
 import { needsEmptying } from '@fillway/core';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { AccountState } from '../../stores/accountStore';
-import type { CachedContainer, ContainerState, LocalContainer } from '../../stores/containerStore';
+import type { ContainerState, LocalContainer } from '../../stores/containerStore';
 import type { QueueState } from '../../stores/queueStore';
 import type { Store } from '../types';
 import type { UserContext } from '../userContext';
 import type { ContainerDelta, ContainerSnapshot } from './containerCache';
-import { applyQueuedChanges, buildLocalContainer, groupQueuedChanges, isOutdated } from './localContainer';
+import { getRowId, type ContainerRow } from './containerRow';
+import { buildLocalContainer, groupQueuedChanges, isOutdated, type LocalInputs } from './localContainer';
 
 /** Holds the server's containers and derives the store from them, the queue and the time. */
 export interface ContainerIndex {
@@ -14,11 +15,17 @@ export interface ContainerIndex {
   applySnapshot(snapshot: ContainerSnapshot): void;
   applyDelta(delta: ContainerDelta): void;
   /** The server's containers; those that a crew may need offline come first. */
-  listByPriority(): CachedContainer[];
+  listRowsByPriority(): ContainerRow[];
 }
 
 function isPriorityContainer(container: LocalContainer): boolean {
   return needsEmptying(container.status) || container.status === 'collected' || container.assignment !== null;
+}
+
+function buildIndexById(items: LocalContainer[]): Map<string, number> {
+  const indexById = new Map<string, number>();
+  items.forEach((item, index) => indexById.set(item.id, index));
+  return indexById;
 }
 
 export function createContainerIndex(
@@ -27,7 +34,7 @@ export function createContainerIndex(
   queueStore: Store<QueueState>,
 ): ContainerIndex {
   /** Parallel to the store's `items`. */
-  let serverContainers: CachedContainer[] = [];
+  let serverRows: ContainerRow[] = [];
   let queuedChanges = groupQueuedChanges(queueStore.getState());
   const store = createStore<ContainerState>(() => ({
     items: [],
@@ -39,65 +46,59 @@ export function createContainerIndex(
     hasSyncError: false,
   }));
 
-  function getSensorTimeoutHours(): number {
+  function getLocalInputs(): LocalInputs {
+    const { user, organization } = accountStore.getState();
     // No sensor counts as timed out until the organisation's setting has been fetched.
-    return accountStore.getState().organization?.sensorTimeoutHours ?? Infinity;
+    const sensorTimeoutHours = organization?.sensorTimeoutHours ?? Infinity;
+    return { queuedChanges, user, sensorTimeoutHours, now: clock.getNow() };
   }
 
-  function deriveItems(containers: CachedContainer[]): LocalContainer[] {
-    const { user } = accountStore.getState();
-    const sensorTimeoutHours = getSensorTimeoutHours();
-    const now = clock.getNow();
-    return containers.map((container) => {
-      const changes = queuedChanges.get(container.id);
-      const changedContainer = changes ? applyQueuedChanges(container, changes, user) : container;
-      return buildLocalContainer(changedContainer, sensorTimeoutHours, now);
-    });
-  }
-
-  function applySnapshot({ containers, syncedAt, isComplete }: ContainerSnapshot): void {
-    serverContainers = [...containers];
-    const items = deriveItems(containers);
-    const indexById = new Map<string, number>();
-    items.forEach((item, index) => indexById.set(item.id, index));
+  function applySnapshot({ rows, syncedAt, isComplete }: ContainerSnapshot): void {
+    const inputs = getLocalInputs();
+    const items = rows.map((row) => buildLocalContainer(row, inputs));
+    const indexById = buildIndexById(items);
+    serverRows = rows.slice();
     store.setState({ items, indexById, positions: items, changedIds: null, syncedAt, isComplete });
   }
 
-  function refreshItems(containerIds: string[]): void {
-    const { items, indexById } = store.getState();
-    const indices = containerIds.flatMap((id) => indexById.get(id) ?? []);
-    if (indices.length === 0) return;
-    const nextItems = items.slice();
-    deriveItems(indices.map((index) => serverContainers[index])).forEach((item, offset) => {
-      nextItems[indices[offset]] = item;
+  function applyRows(rows: ContainerRow[]): void {
+    if (rows.length === 0) return;
+    const state = store.getState();
+    const inputs = getLocalInputs();
+    const items = state.items.slice();
+    let hasNewPosition = false;
+    for (const row of rows) {
+      const item = buildLocalContainer(row, inputs);
+      const index = state.indexById.get(item.id) ?? items.length;
+      const previousItem = items.at(index);
+      if (previousItem?.lat !== item.lat || previousItem.lng !== item.lng) hasNewPosition = true;
+      serverRows[index] = row;
+      items[index] = item;
+    }
+    store.setState({
+      items,
+      indexById: items.length > state.items.length ? buildIndexById(items) : state.indexById,
+      positions: hasNewPosition ? items : state.positions,
+      changedIds: new Set(rows.map(getRowId)),
     });
-    store.setState({ items: nextItems, changedIds: new Set(containerIds) });
   }
 
-  function applyDelta({ containers, removedIds, syncedAt }: ContainerDelta): void {
-    const { indexById } = store.getState();
-    let hasLayoutChanged = removedIds.some((id) => indexById.has(id));
-    for (const container of containers) {
-      const index = indexById.get(container.id) ?? serverContainers.length;
-      const previous = serverContainers.at(index);
-      if (previous?.lat !== container.lat || previous.lng !== container.lng) hasLayoutChanged = true;
-      serverContainers[index] = container;
-    }
+  function removeRows(removedIds: string[]): void {
+    if (removedIds.length === 0) return;
+    const changedIds = new Set(removedIds);
+    const items = store.getState().items.filter(({ id }) => !changedIds.has(id));
+    serverRows = serverRows.filter((row) => !changedIds.has(getRowId(row)));
+    store.setState({ items, indexById: buildIndexById(items), positions: items, changedIds });
+  }
 
-    if (hasLayoutChanged) {
-      const removedIdSet = new Set(removedIds);
-      const remainingContainers = serverContainers.filter(({ id }) => !removedIdSet.has(id));
-      applySnapshot({ containers: remainingContainers, syncedAt, isComplete: true });
-    } else {
-      refreshItems(containers.map(({ id }) => id));
-      store.setState({ syncedAt });
-    }
+  function refreshItems(containerIds: string[]): void {
+    const { indexById } = store.getState();
+    applyRows(containerIds.flatMap((id) => indexById.get(id) ?? []).map((index) => serverRows[index]));
   }
 
   function refreshOutdatedItems(): void {
-    const sensorTimeoutHours = getSensorTimeoutHours();
-    const now = clock.getNow();
-    const outdatedItems = store.getState().items.filter((item) => isOutdated(item, sensorTimeoutHours, now));
+    const inputs = getLocalInputs();
+    const outdatedItems = store.getState().items.filter((item) => isOutdated(item, inputs));
     refreshItems(outdatedItems.map(({ id }) => id));
   }
 
@@ -112,13 +113,16 @@ export function createContainerIndex(
   return {
     store,
     applySnapshot,
-    applyDelta,
-    listByPriority() {
+    applyDelta({ rows, removedIds, syncedAt }) {
+      applyRows(rows);
+      removeRows(removedIds);
+      store.setState({ syncedAt });
+    },
+    listRowsByPriority() {
       const isPriority = store.getState().items.map(isPriorityContainer);
-      return [
-        ...serverContainers.filter((_, index) => isPriority[index]),
-        ...serverContainers.filter((_, index) => !isPriority[index]),
-      ];
+      return serverRows
+        .filter((_, index) => isPriority[index])
+        .concat(serverRows.filter((_, index) => !isPriority[index]));
     },
   };
 }

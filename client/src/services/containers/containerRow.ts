@@ -100,6 +100,10 @@ export function decodeContainer(row: ContainerRow): CachedContainer {
   };
 }
 
+export function getRowId(row: ContainerRow): string {
+  return row[0];
+}
+
 const ROW_LENGTH = 19;
 
 /** Checks the structure only; validating every field of 25,000 rows would take most of the start-up time. */

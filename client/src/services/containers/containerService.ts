@@ -6,6 +6,7 @@ import type { ContainerService, Store } from '../types';
 import type { UserContext } from '../userContext';
 import { createContainerCache, type ContainerDelta } from './containerCache';
 import { createContainerIndex } from './containerIndex';
+import { encodeContainer } from './containerRow';
 
 /** Without `updatedSince`, the result holds every container. */
 async function fetchContainers(context: UserContext, updatedSince?: string): Promise<ContainerDelta> {
@@ -19,7 +20,7 @@ async function fetchContainers(context: UserContext, updatedSince?: string): Pro
     pages.push(page);
   }
   return {
-    containers: pages.flatMap(({ items }) => items),
+    rows: pages.flatMap(({ items }) => items.map(encodeContainer)),
     removedIds: pages.flatMap(({ removedIds }) => removedIds),
     syncedAt: pages[0].serverTime,
   };
@@ -37,7 +38,7 @@ export async function loadContainerService(
 
   async function saveChanges(delta: ContainerDelta, isFullSync: boolean): Promise<void> {
     if (!isFullSync && (await cache.appendDelta(delta))) return;
-    await cache.saveSnapshot(index.listByPriority(), delta.syncedAt);
+    await cache.saveSnapshot(index.listRowsByPriority(), delta.syncedAt);
   }
 
   async function syncContainers(): Promise<void> {

@@ -8,6 +8,7 @@ import {
 } from '@fillway/core';
 import type { CachedContainer, LocalContainer } from '../../stores/containerStore';
 import { isRetryable, type QueueItem, type QueueState } from '../../stores/queueStore';
+import { decodeContainer, type ContainerRow } from './containerRow';
 
 /** Groups the collections and undos that the server has stored or may still store, oldest first. */
 export function groupQueuedChanges({ items, syncedItems }: QueueState): Map<string, QueueItem[]> {
@@ -30,12 +31,12 @@ function buildLastCollection(container: CachedContainer, input: CollectionInput,
   return { id, userId: user.id, userName: user.name, at, fillAtPickup, note, confirmedAt };
 }
 
-/** Idempotent: an item that the cached container already reflects changes nothing. */
-export function applyQueuedChanges(
+/** The last collection once `items` are applied. An item that `container` already reflects changes nothing. */
+function findLastCollection(
   container: CachedContainer,
   items: QueueItem[],
   user: User,
-): CachedContainer {
+): LastCollection | null {
   const undoneIds = items.flatMap((item) => (item.kind === 'undo' ? [item.input.collectionId] : []));
   let { lastCollection } = container;
   if (lastCollection !== null && undoneIds.includes(lastCollection.id)) lastCollection = null;
@@ -45,24 +46,32 @@ export function applyQueuedChanges(
       lastCollection = buildLastCollection(container, item.input, user);
     }
   }
-  return { ...container, lastCollection };
+  return lastCollection;
 }
 
-export function buildLocalContainer(
-  container: CachedContainer,
-  sensorTimeoutHours: number,
-  now: Date,
-): LocalContainer {
-  return {
-    ...container,
+/** What a LocalContainer depends on besides the server's facts. */
+export interface LocalInputs {
+  queuedChanges: Map<string, QueueItem[]>;
+  user: User;
+  sensorTimeoutHours: number;
+  now: Date;
+}
+
+export function buildLocalContainer(row: ContainerRow, inputs: LocalInputs): LocalContainer {
+  const { queuedChanges, user, sensorTimeoutHours, now } = inputs;
+  const container = decodeContainer(row);
+  const changes = queuedChanges.get(container.id);
+  if (changes !== undefined) container.lastCollection = findLastCollection(container, changes, user);
+  // Extending the new object is much cheaper than copying it with a spread, which 25,000 containers make visible.
+  return Object.assign(container, {
     status: computeStatus(container, sensorTimeoutHours, now),
     isUnconfirmed: isUnconfirmed(container, sensorTimeoutHours, now),
     alertTypes: listActiveAlertTypes(container, now),
-  };
+  });
 }
 
 /** True when the passing of time has changed a derived field. */
-export function isOutdated(container: LocalContainer, sensorTimeoutHours: number, now: Date): boolean {
+export function isOutdated(container: LocalContainer, { sensorTimeoutHours, now }: LocalInputs): boolean {
   return (
     container.status !== computeStatus(container, sensorTimeoutHours, now) ||
     container.isUnconfirmed !== isUnconfirmed(container, sensorTimeoutHours, now) ||

@@ -201,7 +201,8 @@ export async function loadRouteEditor(
     },
 
     async shortenRoute() {
-      const stops = routeStore.getState().route?.pendingStops ?? [];
+      // An undo can reopen a 26th stop, which the travel-time route would refuse.
+      const stops = routeStore.getState().route?.pendingStops.slice(0, LIMITS.routeStopCount) ?? [];
       const { durationsSeconds, travelTimeSource } = await api.getTravelTimes([
         getPosition() ?? stops[0],
         ...stops,
