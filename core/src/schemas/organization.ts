@@ -14,6 +14,8 @@ export const timeZoneSchema = z
   .string()
   .refine(isTimeZone, 'Expected an IANA time zone such as Europe/Berlin');
 
+export const DEFAULT_SENSOR_TIMEOUT_HOURS = 6;
+
 export const organizationSchema = z.object({
   id: idSchema,
   name: nameSchema,

@@ -1,4 +1,4 @@
-import type { User } from '@fillway/core';
+import { DEFAULT_SENSOR_TIMEOUT_HOURS, type User } from '@fillway/core';
 import type { AppContext } from '../context';
 import { createId } from '../database/ids';
 import { runTransaction } from '../database/transaction';
@@ -8,7 +8,6 @@ import { createDefaultAlertRules } from './alertRuleService';
 import { hashPassword } from './passwordService';
 import { createUser } from './userService';
 
-const DEFAULT_SENSOR_TIMEOUT_HOURS = 6;
 const DEFAULT_TEAM_NAME = 'Default team';
 
 interface OrganizationInput {
