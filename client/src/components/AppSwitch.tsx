@@ -14,7 +14,8 @@ export function AppSwitch({ label, value, onChange, isDisabled }: AppSwitchProps
   const { tones } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // Unlike View, Switch does not translate aria-label.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       disabled={isDisabled}

@@ -1,5 +1,5 @@
 import { Text, type TextProps } from 'react-native';
-import { typography, type Theme, type Tone } from '../constants/theme';
+import { MAX_FONT_SCALE, typography, type Theme, type Tone } from '../constants/theme';
 import { useTheme } from '../hooks/useTheme';
 
 type TextColor = Tone | 'default' | 'secondary' | 'onFill';
@@ -16,11 +16,17 @@ function getTextColor({ colors, tones }: Theme, color: TextColor): string {
   return color === 'onFill' ? colors.onFill : tones[color].main;
 }
 
-export function AppText({ variant = 'body', color = 'default', style, ...textProps }: AppTextProps) {
+export function AppText({
+  variant = 'body',
+  color = 'default',
+  maxFontSizeMultiplier = MAX_FONT_SCALE,
+  style,
+  ...textProps
+}: AppTextProps) {
   const theme = useTheme();
   return (
     <Text
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxFontSizeMultiplier}
       style={[typography[variant], { color: getTextColor(theme, color) }, style]}
       {...textProps}
     />

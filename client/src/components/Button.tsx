@@ -17,6 +17,7 @@ interface ButtonProps {
   /** Shows a spinner and ignores presses. */
   isLoading?: boolean;
   accessibilityLabel?: string;
+  maxFontSizeMultiplier?: number;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +31,7 @@ export function Button({
   isDisabled = false,
   isLoading = false,
   accessibilityLabel = label,
+  maxFontSizeMultiplier,
   style,
 }: ButtonProps) {
   const { colors, tones } = useTheme();
@@ -50,7 +52,11 @@ export function Button({
       style={[styles.button, size === 'large' && styles.large, variantStyle, style]}
     >
       {isLoading ? <ActivityIndicator color={color} /> : icon && <Icon name={icon} color={color} />}
-      <AppText variant={size === 'large' ? 'section' : 'strong'} style={[styles.label, { color }]}>
+      <AppText
+        variant={size === 'large' ? 'section' : 'strong'}
+        maxFontSizeMultiplier={maxFontSizeMultiplier}
+        style={[styles.label, { color }]}
+      >
         {label}
       </AppText>
     </Touchable>

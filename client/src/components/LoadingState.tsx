@@ -9,7 +9,7 @@ export function LoadingState() {
   return (
     <ActivityIndicator
       accessible
-      aria-label={t('common.loading')}
+      accessibilityLabel={t('common.loading')}
       size="large"
       color={tones.primary.main}
       style={styles.indicator}

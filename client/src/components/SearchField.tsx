@@ -1,7 +1,7 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radii, sizes, spacing, typography } from '../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -35,7 +35,7 @@ export function SearchField({ label, value, onChangeText, isInSheet, autoFocus, 
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
-        maxFontSizeMultiplier={2}
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
         style={styles.input}
       />
       {value !== '' && (

@@ -2,7 +2,7 @@ import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View, type TextInputProps } from 'react-native';
-import { radii, sizes, spacing, typography } from '../constants/theme';
+import { MAX_FONT_SCALE, radii, sizes, spacing, typography } from '../constants/theme';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';
@@ -40,7 +40,7 @@ export function TextField({
 
   const inputProps: TextInputProps = {
     'aria-label': label,
-    maxFontSizeMultiplier: 2,
+    maxFontSizeMultiplier: MAX_FONT_SCALE,
     placeholderTextColor: colors.secondaryText,
     style: [styles.input, multiline && styles.multilineInput],
     onFocus: (event) => {

@@ -76,6 +76,9 @@ export const radii = { badge: 8, control: 14, input: 16, card: 20, sheet: 28, ro
 export const sizes = { touchTarget: 48, mainControl: 56, tabBar: 60, map: 200 } as const;
 export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
 
+/** Text follows the system's size setting up to this factor. */
+export const MAX_FONT_SCALE = 2;
+
 export const typography = {
   figure: { fontSize: 40, lineHeight: 46, fontWeight: '800', letterSpacing: -1 },
   title: { fontSize: 26, lineHeight: 32, fontWeight: '800', letterSpacing: -0.4 },

@@ -9,6 +9,7 @@ import { PlanDetailScreen } from '../screens/PlanDetailScreen';
 import { PlansScreen } from '../screens/PlansScreen';
 import { ReportDetailScreen } from '../screens/ReportDetailScreen';
 import { ReportProblemScreen } from '../screens/ReportProblemScreen';
+import { RouteMapScreen } from '../screens/RouteMapScreen';
 import { RouteScreen } from '../screens/RouteScreen';
 import { SyncScreen } from '../screens/SyncScreen';
 import { TabNavigator } from './TabNavigator';
@@ -27,6 +28,7 @@ export function RootNavigator() {
         getId={({ params }) => params.containerId}
       />
       <Stack.Screen name="Route" component={RouteScreen} />
+      <Stack.Screen name="RouteMap" component={RouteMapScreen} />
       <Stack.Screen name="Sync" component={SyncScreen} />
       <Stack.Screen name="ReportProblem" component={ReportProblemScreen} />
       <Stack.Screen

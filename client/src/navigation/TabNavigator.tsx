@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, type IconName } from '../components/Icon';
-import { radii, sizes, spacing, typography } from '../constants/theme';
+import { radii, sizes, typography } from '../constants/theme';
 import { useUnreadAlertCount } from '../hooks/useAlerts';
 import { createStylesHook, useTheme } from '../hooks/useTheme';
 import { AlertsScreen } from '../screens/AlertsScreen';
@@ -86,5 +86,5 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
   pill: { width: 52, height: 30, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   focusedPill: { backgroundColor: tones.primary.tint },
   label: { ...typography.caption, marginTop: 2 },
-  badge: { end: spacing.xs, fontSize: 11, fontWeight: '700', color: colors.onFill },
+  badge: { fontSize: 11, fontWeight: '700', color: colors.onFill },
 }));

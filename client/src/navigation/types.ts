@@ -14,6 +14,7 @@ export type RootStackParamList = {
   ContainerDetail: { containerId: string };
   /** `collectContainerId` opens the Mark collected sheet for that stop. */
   Route: { collectContainerId?: string } | undefined;
+  RouteMap: undefined;
   Sync: undefined;
   ReportProblem: { containerId: string };
   ReportDetail: { reportId: string };

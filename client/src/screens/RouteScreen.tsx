@@ -1,5 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Gesture } from 'react-native-gesture-handler';
 import ReorderableList from 'react-native-reorderable-list';
 import { useStore } from 'zustand';
@@ -11,8 +12,10 @@ import { RouteOverview } from '../components/route/RouteOverview';
 import { RouteSheet } from '../components/route/RouteSheet';
 import type { RouteSheetState } from '../components/route/routeSheetState';
 import { DRAG_DELAY_MS, StopCard } from '../components/route/StopCard';
-import { ScreenLayout } from '../components/ScreenLayout';
+import { HEADER_FONT_SCALE, ScreenLayout } from '../components/ScreenLayout';
+import { spacing } from '../constants/theme';
 import { useConfirmation } from '../hooks/useConfirmation';
+import { useOwnPublishedRoute } from '../hooks/useOwnPublishedRoute';
 import { useUserServices } from '../hooks/useServices';
 import type { RootScreenProps } from '../navigation/types';
 
@@ -21,6 +24,7 @@ export function RouteScreen({ navigation, route: { params } }: RootScreenProps<'
   const requestConfirmation = useConfirmation();
   const { route: routeService } = useUserServices();
   const route = useStore(routeService.store, (state) => state.route);
+  const { publishedRoute, isFollowed } = useOwnPublishedRoute();
   const [sheet, setSheet] = useState<RouteSheetState | null>(null);
   // The list's pan would otherwise take the swipe-back gesture. It must start just after the long press.
   const panGesture = useMemo(() => Gesture.Pan().activateAfterLongPress(DRAG_DELAY_MS + 20), []);
@@ -52,9 +56,19 @@ export function RouteScreen({ navigation, route: { params } }: RootScreenProps<'
   return (
     <ScreenLayout
       title={t('route.title')}
+      subtitle={
+        isFollowed ? t('route.published.vehicle', { vehicleName: publishedRoute?.vehicleName }) : undefined
+      }
       headerAction={
         pendingStops.length > 0 && (
-          <Button variant="plain" tone="danger" label={t('route.end.action')} onPress={confirmEndRoute} />
+          <Button
+            variant="plain"
+            tone="danger"
+            label={t('route.end.action')}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            onPress={confirmEndRoute}
+            style={styles.endButton}
+          />
         )
       }
       footer={<RouteActions route={route} onOpenSheet={setSheet} onFinish={endRoute} />}
@@ -79,3 +93,5 @@ export function RouteScreen({ navigation, route: { params } }: RootScreenProps<'
     </ScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({ endButton: { marginRight: -spacing.md } });

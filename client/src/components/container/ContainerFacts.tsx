@@ -44,6 +44,6 @@ export function ContainerFacts({ container }: { container: LocalContainer }) {
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: spacing.md, marginTop: spacing.xs },
-  fact: { minWidth: '33%', maxWidth: '100%', paddingRight: spacing.sm },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md, marginTop: spacing.xs },
+  fact: { minWidth: '30%', maxWidth: '100%' },
 });

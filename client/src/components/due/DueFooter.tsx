@@ -5,6 +5,7 @@ import { useStore } from 'zustand';
 import { radii, sizes, spacing } from '../../constants/theme';
 import { useRouteCreation } from '../../hooks/useRouteCreation';
 import { useUser, useUserServices } from '../../hooks/useServices';
+import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
 import { IconButton } from '../IconButton';
@@ -13,37 +14,49 @@ export function DueFooter() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { role } = useUser();
-  const hasRoute = useStore(useUserServices().route.store, ({ route }) => route !== null);
+  const { route, trip } = useUserServices();
+  const hasRoute = useStore(route.store, (state) => state.route !== null);
+  const arrivedCount = useStore(trip.store, (state) => state.arrivedStops.length);
   const { canRouteAll, routeAllDue } = useRouteCreation();
 
+  const openRoute = () => navigation.navigate('Route');
+
   return (
-    <View style={styles.footer}>
-      {role === 'supervisor' && (
-        <IconButton
-          variant="outlined"
+    <>
+      {arrivedCount > 0 && (
+        <Banner
+          icon="map-pin"
           tone="primary"
-          icon="truck"
-          label={t('due.plans')}
-          onPress={() => navigation.navigate('Plans')}
-          style={styles.plansButton}
+          message={t('route.arrived', { count: arrivedCount })}
+          onPress={openRoute}
         />
       )}
-      <View style={styles.routeButtons}>
-        <ButtonRow>
-          <Button
-            size="large"
-            variant={hasRoute ? 'outlined' : 'filled'}
-            icon={hasRoute ? undefined : 'navigation'}
-            label={t('due.routeAll')}
-            isDisabled={!canRouteAll}
-            onPress={routeAllDue}
+      <View style={styles.footer}>
+        {role === 'supervisor' && (
+          <IconButton
+            variant="outlined"
+            tone="primary"
+            icon="truck"
+            label={t('due.plans')}
+            onPress={() => navigation.navigate('Plans')}
+            style={styles.plansButton}
           />
-          {hasRoute && (
-            <Button size="large" label={t('due.openRoute')} onPress={() => navigation.navigate('Route')} />
-          )}
-        </ButtonRow>
+        )}
+        <View style={styles.routeButtons}>
+          <ButtonRow>
+            <Button
+              size="large"
+              variant={hasRoute ? 'outlined' : 'filled'}
+              icon={hasRoute ? undefined : 'navigation'}
+              label={t('due.routeAll')}
+              isDisabled={!canRouteAll}
+              onPress={routeAllDue}
+            />
+            {hasRoute && <Button size="large" label={t('due.openRoute')} onPress={openRoute} />}
+          </ButtonRow>
+        </View>
       </View>
-    </View>
+    </>
   );
 }
 

@@ -115,7 +115,7 @@ const styles = StyleSheet.create({
   description: { flexGrow: 1000, flexBasis: 180, justifyContent: 'center' },
   percent: { fontSize: 22, lineHeight: 26 },
   age: { fontWeight: '500' },
-  heading: { flexDirection: 'row', alignItems: 'baseline', gap: spacing.sm },
-  label: { flex: 1 },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: spacing.sm },
+  label: { flexGrow: 1, flexBasis: 130 },
   badges: { marginTop: 6 },
 });

@@ -1,22 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
+import { useOwnPublishedRoute } from '../../hooks/useOwnPublishedRoute';
 import { useRouteCreation } from '../../hooks/useRouteCreation';
-import { useUserServices } from '../../hooks/useServices';
-import type { RouteState } from '../../stores/routeStore';
 import { Banner } from '../Banner';
-
-function selectUnfollowedRoute({ route, publishedRoute }: RouteState) {
-  const isFollowed =
-    route?.source.type === 'published' && route.source.publishedRouteId === publishedRoute?.id;
-  return isFollowed ? null : publishedRoute;
-}
 
 /** Offers the route that a supervisor published, until the user follows it or its stops are finished. */
 export function PublishedRouteBanner() {
   const { t } = useTranslation();
-  const publishedRoute = useStore(useUserServices().route.store, selectUnfollowedRoute);
+  const { publishedRoute, isFollowed } = useOwnPublishedRoute();
   const { followPublishedRoute } = useRouteCreation();
-  if (publishedRoute === null) return null;
+  if (publishedRoute === null || isFollowed) return null;
 
   const count = publishedRoute.stops.filter(
     ({ kind, state }) => kind === 'container' && state === 'pending',

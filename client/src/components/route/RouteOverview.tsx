@@ -16,9 +16,15 @@ import { LocationBanner } from '../LocationBanner';
 import { ContainerOfflineBanner } from '../OfflineBanner';
 import { QueueBanner } from '../sync/QueueBanner';
 import { PublishedRouteBanner } from './PublishedRouteBanner';
-import { RouteMap } from './RouteMap';
+import { RouteMapCard } from './RouteMapCard';
 
-function RouteProgress({ finishedCount, totalCount }: { finishedCount: number; totalCount: number }) {
+interface RouteProgressProps {
+  finishedCount: number;
+  pendingCount: number;
+  totalCount: number;
+}
+
+function RouteProgress({ finishedCount, pendingCount, totalCount }: RouteProgressProps) {
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const distance = useStore(useUserServices().trip.store, ({ remainingMeters }) =>
@@ -31,7 +37,9 @@ function RouteProgress({ finishedCount, totalCount }: { finishedCount: number; t
         <AppText variant="strong">{t('route.progress', { finishedCount, totalCount })}</AppText>
         {distance !== null && (
           <AppText variant="detail" color="secondary">
-            {t('route.remaining', { distance })}
+            {finishedCount + pendingCount < totalCount
+              ? t('route.remainingInLeg', { distance, pendingCount })
+              : t('route.remaining', { distance })}
           </AppText>
         )}
       </View>
@@ -63,7 +71,11 @@ export function RouteOverview({ route, onAddStop }: { route: Route; onAddStop: (
           action={{ label: t('route.add.action'), onPress: onAddStop }}
         />
       ) : (
-        <RouteProgress finishedCount={finishedStops.length} totalCount={totalCount} />
+        <RouteProgress
+          finishedCount={finishedStops.length}
+          pendingCount={pendingStops.length}
+          totalCount={totalCount}
+        />
       )}
       {totalCount > 0 && pendingStops.length === 0 && (
         <EmptyState
@@ -74,7 +86,7 @@ export function RouteOverview({ route, onAddStop }: { route: Route; onAddStop: (
       )}
       {pendingStops.length > 0 && (
         <>
-          <RouteMap stops={pendingStops} />
+          <RouteMapCard stops={pendingStops} />
           <ButtonRow>
             <Button
               variant="outlined"

@@ -4,7 +4,8 @@ export const route = {
   emptyHint: 'Open your planned route if you have one, or route all due containers.',
   progress: '{{finishedCount}} of {{totalCount}} done',
   remaining: '{{distance}} left',
-  mapLabel: 'Map of the route',
+  remainingInLeg: '{{distance}} for the next {{pendingCount}}',
+  map: { title: 'Route map', nextStops: 'Map of the next stops' },
   start: 'Start',
   nextStop: 'Next: {{label}}',
   arrived_one: 'You have arrived',
@@ -35,6 +36,7 @@ export const route = {
   },
   published: {
     title: 'Your planned route is ready',
+    vehicle: 'Planned for {{vehicleName}}',
     summary_one: '{{vehicleName}}, {{count}} stop',
     summary_other: '{{vehicleName}}, {{count}} stops',
   },

@@ -1,5 +1,5 @@
 export const signIn = {
-  tagline: 'Empty the right containers, in the right order.',
+  tagline: 'Know what needs emptying.',
   email: 'E-mail',
   emailPlaceholder: 'name@city.gov',
   emailRequired: 'Enter your work e-mail.',

@@ -6,7 +6,8 @@ export const route: typeof english = {
   emptyHint: 'Abre tu ruta planificada, si la tienes, o crea una con los contenedores por vaciar.',
   progress: '{{finishedCount}} de {{totalCount}} hechas',
   remaining: 'quedan {{distance}}',
-  mapLabel: 'Mapa de la ruta',
+  remainingInLeg: '{{distance}} para {{pendingCount}} más',
+  map: { title: 'Mapa de la ruta', nextStops: 'Mapa de las próximas paradas' },
   start: 'Empezar',
   nextStop: 'Siguiente: {{label}}',
   arrived_one: 'Has llegado',
@@ -37,6 +38,7 @@ export const route: typeof english = {
   },
   published: {
     title: 'Tu ruta planificada está lista',
+    vehicle: 'Planificada para {{vehicleName}}',
     summary_one: '{{vehicleName}}, {{count}} parada',
     summary_other: '{{vehicleName}}, {{count}} paradas',
   },

@@ -1,7 +1,7 @@
 import type { signIn as english } from '../en/signIn';
 
 export const signIn: typeof english = {
-  tagline: 'Vacía los contenedores que toca, en el orden que toca.',
+  tagline: 'Qué hay que vaciar, al momento.',
   email: 'Correo electrónico',
   emailPlaceholder: 'nombre@ciudad.gob',
   emailRequired: 'Escribe tu correo del trabajo.',
