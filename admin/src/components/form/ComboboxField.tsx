@@ -1,8 +1,8 @@
+import { createTextMatcher } from '@fillway/core';
 import { useState, type KeyboardEvent } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
 import Select from 'react-select';
 import type { Option } from '../../utils/options';
-import { createTextMatcher } from '../../utils/search';
 import { Field, type ControlledFieldProps } from './Field';
 
 /** react-select renders every option that it receives, and the list can hold all containers. */

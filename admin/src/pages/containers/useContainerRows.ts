@@ -1,8 +1,13 @@
-import { isUnconfirmed, type Container, type ContainerStatus, type Stream } from '@fillway/core';
+import {
+  createTextMatcher,
+  isUnconfirmed,
+  type Container,
+  type ContainerStatus,
+  type Stream,
+} from '@fillway/core';
 import { useMemo } from 'react';
 import { useNow } from '../../hooks/useNow';
 import { useOrganization } from '../../hooks/useOrganization';
-import { createTextMatcher } from '../../utils/search';
 
 const labelCollator = new Intl.Collator('en', { numeric: true });
 

@@ -1,4 +1,4 @@
-import { ROLES, type User } from '@fillway/core';
+import { createTextMatcher, ROLES, type User } from '@fillway/core';
 import { useSuspenseQueries } from '@tanstack/react-query';
 import { useState } from 'react';
 import {
@@ -22,7 +22,6 @@ import { Table, type Column } from '../../components/Table';
 import { ROLE_DISPLAYS } from '../../constants/displays';
 import { useSearchParam } from '../../hooks/useSearchParam';
 import { findEntityName, listEnumOptions } from '../../utils/options';
-import { createTextMatcher } from '../../utils/search';
 import { AccessModal, PasswordResetModal } from './AccountModals';
 import { PersonModal } from './PersonModal';
 

@@ -1,4 +1,4 @@
-import { publishedRouteChangesSchema, type PublishedRoute, type User } from '@fillway/core';
+import { publishedRouteChangesSchema, summarizeRoute, type PublishedRoute, type User } from '@fillway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useSuspenseQueries } from '@tanstack/react-query';
 import { useState } from 'react';
@@ -19,24 +19,18 @@ import { RelativeTime } from '../../components/Time';
 import { STREAM_DISPLAYS } from '../../constants/displays';
 import { joinDetails } from '../../utils/format';
 import { listDriverOptions } from '../../utils/options';
-import { listContainerStops } from './planText';
 
 function RouteProgress({ route }: { route: PublishedRoute }) {
-  const stops = listContainerStops(route);
-  const visitedCount = stops.filter(({ state }) => state !== 'pending').length;
-  const skippedCount = stops.filter(({ state }) => state === 'skipped').length;
+  const { containerCount, finishedCount, skippedCount, progressPct } = summarizeRoute(route);
   return (
     <>
       <p className="progress-caption">
         {joinDetails(
-          `${visitedCount} of ${stops.length} done`,
+          `${finishedCount} of ${containerCount} done`,
           skippedCount > 0 ? `${skippedCount} skipped` : null,
         )}
       </p>
-      <ProgressBar
-        label={`Progress of ${route.vehicleName}`}
-        valuePct={stops.length === 0 ? 100 : (100 * visitedCount) / stops.length}
-      />
+      <ProgressBar label={`Progress of ${route.vehicleName}`} valuePct={progressPct} />
     </>
   );
 }
@@ -105,8 +99,8 @@ export function CrewProgress() {
     { title: 'Progress', renderCell: (route) => <RouteProgress route={route} /> },
     {
       title: 'Next container',
-      renderCell: (route) =>
-        listContainerStops(route).find(({ state }) => state === 'pending')?.label ?? 'Finished',
+      renderCell: ({ stops }) =>
+        stops.find(({ kind, state }) => kind === 'container' && state === 'pending')?.label ?? 'Finished',
     },
     {
       title: 'Published',

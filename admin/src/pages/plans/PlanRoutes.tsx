@@ -1,4 +1,4 @@
-import type { Plan, PlanRoute } from '@fillway/core';
+import { summarizeRoute, type Plan, type PlanRoute } from '@fillway/core';
 import { useState } from 'react';
 import { MdDeleteOutline, MdOutlineEco, MdOutlineTimer, MdRemoveCircleOutline } from 'react-icons/md';
 import { Card } from '../../components/Card';
@@ -6,19 +6,20 @@ import { StatCard } from '../../components/StatCard';
 import { getRouteColor } from '../../constants/colors';
 import { formatCount, formatDuration, formatNumber, formatPercent, joinDetails } from '../../utils/format';
 import { PlanMap } from './PlanMap';
-import { describeSaving, listContainerStops } from './planText';
+import { describeSaving } from './planText';
 import { StopTable } from './StopTable';
 
 function describeWorkload(route: PlanRoute): string {
-  const peakLoadL = Math.max(...route.stops.map(({ loadL }) => loadL));
+  const { containerCount, peakLoadL } = summarizeRoute(route);
   return joinDetails(
-    formatCount(listContainerStops(route).length, 'container'),
+    formatCount(containerCount, 'container'),
     formatDuration(route.durationSeconds),
     `load ${formatPercent((100 * peakLoadL) / route.capacityL)}`,
   );
 }
 
 function PlanTotals({ plan }: { plan: Plan }) {
+  const plannedCount = plan.routes.reduce((sum, route) => sum + summarizeRoute(route).containerCount, 0);
   const unassignedCount = plan.unassignedContainers.length;
   return (
     <div className="stat-grid">
@@ -26,7 +27,7 @@ function PlanTotals({ plan }: { plan: Plan }) {
         label="Containers"
         tone="blue"
         icon={MdDeleteOutline}
-        value={formatNumber(plan.routes.flatMap(listContainerStops).length)}
+        value={formatNumber(plannedCount)}
         caption={`on ${formatCount(plan.routes.length, 'route')}`}
       />
       <StatCard

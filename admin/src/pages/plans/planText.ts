@@ -1,4 +1,4 @@
-import type { Plan, PlanRoute, PlanStop, PlanSummary } from '@fillway/core';
+import type { Plan, PlanSummary } from '@fillway/core';
 import { formatPercent, NO_VALUE } from '../../utils/format';
 
 export const UNASSIGNED_REASON_LABELS: Record<Plan['unassignedContainers'][number]['reason'], string> = {
@@ -8,10 +8,6 @@ export const UNASSIGNED_REASON_LABELS: Record<Plan['unassignedContainers'][numbe
   shift_full: 'The shifts are full',
   off_road_network: 'No road reaches it',
 };
-
-export function listContainerStops({ stops }: PlanRoute): PlanStop[] {
-  return stops.filter(({ kind }) => kind === 'container');
-}
 
 /** Compares the driving time with that of the nearest-neighbour baseline. */
 export function describeSaving({ drivingSeconds, baselineDrivingSeconds }: PlanSummary): string {
