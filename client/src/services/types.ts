@@ -103,7 +103,8 @@ export interface CollectionService {
     fillAtPickup: FillEstimate;
     note: string | null;
   }): Promise<CollectionResult>;
-  undoCollection(input: { containerId: string; collectionId: string }): Promise<void>;
+  /** `expired` means that the time for an undo has passed and nothing was queued. */
+  undoCollection(input: { containerId: string; collectionId: string }): Promise<'undone' | 'expired'>;
 }
 
 /** A container has at most one draft, which its first change creates. */

@@ -90,11 +90,11 @@ function createSimulation(server: TestServer) {
         ({ kind, userId }) => kind === 'collection' && userId === users[userIndex].id,
       );
       if (item === undefined) return;
-      await phone.services.collections.undoCollection({
+      const outcome = await phone.services.collections.undoCollection({
         containerId: item.containerId,
         collectionId: item.id,
       });
-      recordItem('undo', item.id, item.containerId);
+      if (outcome === 'undone') recordItem('undo', item.id, item.containerId);
     },
   };
 

@@ -4,7 +4,7 @@ import { SAMPLE_PHOTO_URI } from '../../../dev/src/standIns/FakePhotoTools';
 import { startTestServer } from '../../../server/tests/support/testServer';
 import { ApiError } from '../../src/api/apiError';
 import { offsetFromCenter, startPhone } from './support/phone';
-import { addDueContainer, listStoredItems, postReading } from './support/serverActions';
+import { addDueContainer, collectAsTeammate, listStoredItems, postReading } from './support/serverActions';
 
 async function startScenario() {
   const server = await startTestServer();
@@ -91,6 +91,48 @@ describe('a collection', () => {
   });
 });
 
+describe('duplicates', () => {
+  test('names the first crew when two crews collected offline five minutes apart', async () => {
+    const { server, phone: firstPhone, container } = await startScenario();
+    const secondPhone = await startPhone(server, { user: server.addUser() });
+    await firstPhone.setNetwork('offline');
+    await secondPhone.setNetwork('offline');
+    await firstPhone.markCollected(container);
+    await secondPhone.advanceTime(5 * MINUTE_MS);
+    await secondPhone.markCollected(container);
+
+    await firstPhone.setNetwork('online');
+    await secondPhone.advanceTime(3 * HOUR_MS);
+    await secondPhone.setNetwork('online');
+
+    expect(secondPhone.queueItems).toMatchObject([
+      { syncState: 'failed', attemptCount: 0, failure: { reason: 'duplicate', userName: 'Cleo Collector' } },
+    ]);
+  });
+
+  test("returns the server's refusal to the sheet and leaves nothing to discard", async () => {
+    const { server, phone, container } = await startScenario();
+    await collectAsTeammate(server, [container]);
+
+    const result = await phone.markCollected(container);
+
+    expect(result).toEqual({
+      outcome: 'refused',
+      failure: { reason: 'duplicate', userName: 'Sam Supervisor' },
+    });
+    expect(phone.queueItems).toEqual([]);
+  });
+
+  test('refuses offline a duplicate that the cache shows', async () => {
+    const { server, phone, container } = await startScenario();
+    await collectAsTeammate(server, [container]);
+    await phone.services.containers.syncContainers();
+    await phone.setNetwork('offline');
+
+    expect(await phone.markCollected(container)).toMatchObject({ failure: { userName: 'Sam Supervisor' } });
+  });
+});
+
 describe('an undo', () => {
   test('returns a synced collection to the Due list while offline', async () => {
     const { phone, container } = await startScenario();
@@ -113,6 +155,21 @@ describe('an undo', () => {
 
     expect(phone.queueItems).toEqual([]);
     expect(await listStoredItems(phone.server, '/containers')).toMatchObject([{ status: 'due' }]);
+  });
+
+  test('by a collector is not queued after 15 minutes', async () => {
+    const { phone, container } = await startScenario();
+    await phone.setNetwork('offline');
+    const { collectionId } = await phone.markCollected(container);
+    await phone.advanceTime(15 * MINUTE_MS + 1);
+
+    const outcome = await phone.services.collections.undoCollection({
+      containerId: container.id,
+      collectionId,
+    });
+
+    expect(outcome).toBe('expired');
+    expect(phone.dueLabels).toEqual([]);
   });
 
   test('allows a new collection at once', async () => {

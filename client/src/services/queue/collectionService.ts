@@ -1,4 +1,5 @@
-import { isDuplicateCollection, SECOND_MS } from '@fillway/core';
+import { canUndoCollection, isDuplicateCollection, SECOND_MS, type Collection } from '@fillway/core';
+import type { AccountState } from '../../stores/accountStore';
 import { selectContainer, type ContainerState, type LocalContainer } from '../../stores/containerStore';
 import type { QueueFailure } from '../../stores/queueStore';
 import { ignoreError } from '../asyncTasks';
@@ -11,17 +12,28 @@ import type { Queue } from './queueService';
 const RESPONSE_TIMEOUT_MS = 3 * SECOND_MS;
 
 interface CollectionInputs {
+  accountStore: Store<AccountState>;
   containerStore: Store<ContainerState>;
   queue: Queue;
   trip: Trip;
 }
 
 export function createCollectionService(
-  { clock, scheduler, dependencies }: UserContext,
-  { containerStore, queue, trip }: CollectionInputs,
+  { clock, scheduler, dependencies, userId }: UserContext,
+  { accountStore, containerStore, queue, trip }: CollectionInputs,
 ): CollectionService {
   function findContainer(containerId: string): LocalContainer | undefined {
     return selectContainer(containerStore.getState(), containerId);
+  }
+
+  function findCollection(
+    containerId: string,
+    collectionId: string,
+  ): Pick<Collection, 'userId' | 'at'> | null {
+    const item = queue.findItem(collectionId);
+    if (item?.kind === 'collection') return { userId, at: item.input.at };
+    const lastCollection = findContainer(containerId)?.lastCollection;
+    return lastCollection?.id === collectionId ? lastCollection : null;
   }
 
   /** A stop of a published route can be missing from a partial cache. */
@@ -59,14 +71,15 @@ export function createCollectionService(
     },
 
     async undoCollection({ containerId, collectionId }) {
-      const input = {
-        id: dependencies.createUuid(),
-        containerId,
-        collectionId,
-        at: clock.getNow().toISOString(),
-      };
+      const now = clock.getNow();
+      const collection = findCollection(containerId, collectionId);
+      // The server cannot refuse a late undo that reaches it before its collection; it would only ignore it.
+      if (collection && !canUndoCollection(collection, accountStore.getState().user, now)) return 'expired';
+
+      const input = { id: dependencies.createUuid(), containerId, collectionId, at: now.toISOString() };
       await queue.enqueueItem({ kind: 'undo', input }, getLabel(containerId));
       dependencies.haptics.playFeedback('success');
+      return 'undone';
     },
   };
 }

@@ -62,7 +62,12 @@ export async function loadUserServices(context: UserContext, user: User): Promis
     due,
     position,
     queue,
-    collections: createCollectionService(context, { containerStore, queue, trip }),
+    collections: createCollectionService(context, {
+      accountStore: account.store,
+      containerStore,
+      queue,
+      trip,
+    }),
     reportDrafts: await loadReportDraftService(context, containerStore, queue),
     guidance,
     route,

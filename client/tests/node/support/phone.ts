@@ -146,6 +146,12 @@ export class TestPhone {
     return result;
   }
 
+  async collectLegOffline() {
+    await this.setNetwork('offline');
+    for (const stop of this.services.route.store.getState().route!.pendingStops)
+      await this.markCollected(stop);
+  }
+
   async submitReport({ id }: Container, photoCount = 0) {
     const { reportDrafts } = this.services;
     reportDrafts.updateDraft(id, { description: 'The lid is broken' });
