@@ -17,12 +17,21 @@ export function useApiMutation<Result, Input = void>({
 }: ApiMutationOptions<Result, Input>): UseMutationResult<Result, Error, Input> {
   const queryClient = useQueryClient();
   const getErrorMessage = useErrorMessage();
+
+  async function refetchStaleQueries(): Promise<void> {
+    await Promise.all(staleRoots.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
+  }
+
   return useMutation({
     mutationFn: sendRequest,
     async onSuccess(result, input) {
-      await Promise.all(staleRoots.map((root) => queryClient.invalidateQueries({ queryKey: [root] })));
+      await refetchStaleQueries();
       onSuccess?.(result, input);
     },
-    onError: (error) => showToast(getErrorMessage(error), { isError: true }),
+    onError(error) {
+      showToast(getErrorMessage(error), { isError: true });
+      // A colleague may have changed the entity first, or only the response may have been lost.
+      void refetchStaleQueries();
+    },
   });
 }

@@ -15,6 +15,7 @@ import { showToast } from '../components/Toast';
 import type { LocalContainer } from '../stores/containerStore';
 import type { ReportDraft } from '../stores/reportDraftStore';
 import { useConfirmation } from './useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useFormatters } from './useFormatters';
 import { useIsConnected, useUserServices } from './useServices';
 
@@ -53,6 +54,7 @@ export function useReportForm(container: LocalContainer): ReportForm {
   const { reportDrafts } = useUserServices();
   const isConnected = useIsConnected();
   const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation(t('reportForm.discardTitle'));
   const hasDraft = useStore(reportDrafts.store, (state) => container.id in state.draftsByContainerId);
   const [defaultValues] = useState(() =>
     convertToFormValues(reportDrafts.store.getState().draftsByContainerId[container.id]),
@@ -110,13 +112,7 @@ export function useReportForm(container: LocalContainer): ReportForm {
   }
 
   async function discardDraft(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('reportForm.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
+    if (!(await confirmDiscard())) return;
     reportDrafts.discardDraft(container.id);
     navigation.goBack();
   }

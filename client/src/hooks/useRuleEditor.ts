@@ -10,6 +10,7 @@ import { showToast } from '../components/Toast';
 import { useAlertRules } from './useAlertRules';
 import { useApiMutation } from './useApiMutation';
 import { useConfirmation } from './useConfirmation';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 import { useUserServices } from './useServices';
 
 const NEW_RULE: AlertRuleInput = {
@@ -37,6 +38,7 @@ export function useRuleEditor(ruleId: string | undefined): RuleEditor {
   const navigation = useNavigation();
   const { api } = useUserServices();
   const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation(t('alertRules.discardTitle'));
   const rules = useAlertRules().data;
   const [rule] = useState(() => rules?.find(({ id }) => id === ruleId));
   const form = useForm({ resolver: zodResolver(alertRuleInputSchema), defaultValues: rule ?? NEW_RULE });
@@ -55,13 +57,7 @@ export function useRuleEditor(ruleId: string | undefined): RuleEditor {
   const isFinished = save.isSuccess || deletion.isSuccess;
 
   usePreventRemove(form.formState.isDirty && !isFinished, async ({ data }) => {
-    const isConfirmed = await requestConfirmation({
-      title: t('alertRules.discardTitle'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
+    if (await confirmDiscard()) navigation.dispatch(data.action);
   });
 
   // An effect, because the screen can close only after a render has released usePreventRemove.

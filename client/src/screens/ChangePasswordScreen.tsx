@@ -26,7 +26,7 @@ export function ChangePasswordScreen({ navigation }: RootScreenProps<'ChangePass
     try {
       await api.changePassword(input);
       showToast(t('settings.passwordChanged'));
-      navigation.goBack();
+      if (navigation.isFocused()) navigation.goBack();
     } catch (error) {
       if (error instanceof ApiError && error.httpStatus === 422)
         setError('currentPassword', { type: 'server' });

@@ -1,3 +1,4 @@
+import { summarizeRoute } from '@fillway/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +13,7 @@ import { QueryStatus } from '../components/QueryStatus';
 import { ScreenLayout } from '../components/ScreenLayout';
 import { Section } from '../components/Section';
 import { useApiMutation } from '../hooks/useApiMutation';
+import { usePublishedRoutes } from '../hooks/usePlans';
 import { useUserServices } from '../hooks/useServices';
 import { useTeams } from '../hooks/useTeams';
 import type { RootScreenProps } from '../navigation/types';
@@ -31,23 +33,30 @@ export function NewPlanScreen({ navigation }: RootScreenProps<'NewPlan'>) {
   const creation = useApiMutation({
     sendRequest: api.createPlan,
     staleRoots: [QUERY_ROOTS.plans],
-    onSuccess: ({ id }) => navigation.replace('PlanDetail', { planId: id }),
   });
 
   const vehicles = query.data ?? [];
-  // A route without a driver cannot be published, so those vehicles start unselected.
-  const vehicleIds =
-    chosenVehicleIds ?? vehicles.filter(({ driverUserId }) => driverUserId !== null).map(({ id }) => id);
+  const unfinishedRoutes = usePublishedRoutes().data?.filter(
+    (route) => summarizeRoute(route).progressPct < 100,
+  );
+  const busyVehicleIds = new Set(unfinishedRoutes?.map(({ vehicleId }) => vehicleId));
+  // Publishing needs a driver and replaces a vehicle's route, so the others start unselected.
+  const availableVehicles = vehicles.filter(
+    ({ id, driverUserId }) => driverUserId !== null && !busyVehicleIds.has(id),
+  );
+  const vehicleIds = chosenVehicleIds ?? availableVehicles.map(({ id }) => id);
   const forecastLabel = t('plans.includeForecast', { hours: FORECAST_HOURS });
   const uncollectedLabel = t('plans.includeUncollected', { days: UNCOLLECTED_DAYS });
 
   function createPlan() {
-    creation.mutate({
+    const request = {
       vehicleIds,
       teamIds: teamIds.length > 0 ? teamIds : undefined,
       dueWithinHours: includesForecast ? FORECAST_HOURS : undefined,
       uncollectedDays: includesUncollected ? UNCOLLECTED_DAYS : undefined,
-    });
+    };
+    // A callback passed to mutate does not run once the user has left the screen.
+    creation.mutate(request, { onSuccess: ({ id }) => navigation.replace('PlanDetail', { planId: id }) });
   }
 
   if (vehicles.length === 0) {
@@ -82,6 +91,7 @@ export function NewPlanScreen({ navigation }: RootScreenProps<'NewPlan'>) {
             <VehicleRow
               key={vehicle.id}
               vehicle={vehicle}
+              isOnRoute={busyVehicleIds.has(vehicle.id)}
               isSelected={vehicleIds.includes(vehicle.id)}
               onPress={() => setChosenVehicleIds(toggleValue(vehicleIds, vehicle.id))}
             />

@@ -108,6 +108,15 @@ describe('a published route', () => {
     expect(await screen.findByText('Blocked · Bin A')).toBeOnTheScreen();
   });
 
+  test('keeps its vehicle out of the default selection for a new plan', async () => {
+    await openPlans();
+    await screen.findByText('Crews today');
+
+    await pressButton('Plan the day');
+
+    expect(await screen.findByRole('checkbox', { name: /Truck 1/ })).not.toBeChecked();
+  });
+
   test('can be given to another driver', async () => {
     await organization.addUser({ name: 'Aisha Bello' });
     await openPlans();

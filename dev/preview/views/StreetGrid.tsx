@@ -73,7 +73,12 @@ export function StreetGrid({ camera, size }: { camera: MapCamera; size: Size }) 
         transform={`translate(${size.width / 2} ${size.height / 2}) scale(${1 / metersPerPixel})`}
         fill="none"
       >
-        <Path d={layers.streets} stroke={palette.street} strokeWidth={Math.max(11, metersPerPixel)} />
+        <Path
+          d={layers.streets}
+          stroke={palette.street}
+          strokeWidth={11}
+          opacity={Math.min(1, 8 / metersPerPixel)}
+        />
         <Path d={layers.parks} fill={palette.park} stroke={palette.street} strokeWidth={11} />
         <Path d={layers.ponds} fill={palette.water} stroke={palette.street} strokeWidth={11} />
         <Path d={layers.avenues} stroke={palette.kerb} strokeWidth={avenueWidth + 1.5 * metersPerPixel} />

@@ -27,8 +27,8 @@ export const AlertCard = memo(function AlertCard({ alert, onPress }: AlertCardPr
   );
   const containerParts = [alert.containerLabel, alert.containerAddress].filter(Boolean);
   const age = formatAge(alert.at, useNow());
-  const currentFill =
-    currentFillPct !== null && t('alerts.currentFill', { fill: formatPercent(currentFillPct) });
+  const fillKey = eventType === 'sensor_offline' ? 'alerts.lastKnownFill' : 'alerts.currentFill';
+  const currentFill = currentFillPct !== null && t(fillKey, { fill: formatPercent(currentFillPct) });
   const labelParts = [!read && t('alerts.unread'), ...titleParts, ...containerParts, age, currentFill];
 
   return (

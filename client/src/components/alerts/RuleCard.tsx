@@ -11,6 +11,7 @@ import { useRuleCondition } from '../../hooks/useRuleCondition';
 import { useUserServices } from '../../hooks/useServices';
 import { useTeams } from '../../hooks/useTeams';
 import { AppSwitch } from '../AppSwitch';
+import { AppText } from '../AppText';
 import { Badge, BadgeRow } from '../Badge';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
@@ -38,15 +39,11 @@ export function RuleCard({ rule, onPress }: { rule: AlertRule; onPress: () => vo
           <CardHeader
             leading={<IconTile icon={isEnabled ? icon : 'bell-off'} tone={isEnabled ? tone : 'neutral'} />}
             title={rule.name}
-            subtitle={description}
+            subtitle={team?.name ?? container?.label ?? t(`alertRules.scopeSummary.${rule.scopeType}`)}
           />
         </View>
+        <AppText>{description}</AppText>
         <BadgeRow>
-          <Badge
-            icon="map-pin"
-            tone="neutral"
-            label={team?.name ?? container?.label ?? t(`alertRules.scopeSummary.${rule.scopeType}`)}
-          />
           {recipients.map(({ value, label }) => (
             <Badge key={value} icon="users" tone="neutral" label={label} />
           ))}

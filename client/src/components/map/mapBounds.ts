@@ -1,7 +1,7 @@
 import { offsetPosition, type Position } from '@fillway/core';
 import type { MapBounds } from './mapTypes';
 
-const CAMERA_MARGIN_RATIO = 0.2;
+const CAMERA_MARGIN_RATIO = 0.16;
 
 /** `positions` must not be empty. */
 export function computeBounds(positions: readonly Position[]): MapBounds {
@@ -32,7 +32,8 @@ export function computeCameraBounds(positions: readonly Position[], minRadiusMet
   return {
     south: south - latitudeMargin,
     west: west - longitudeMargin,
-    north: north + latitudeMargin,
+    // A pin stands above its position.
+    north: north + 2 * latitudeMargin,
     east: east + longitudeMargin,
   };
 }

@@ -1,4 +1,4 @@
-import type { PublishedRoute } from '@fillway/core';
+import { summarizeRoute, type PublishedRoute } from '@fillway/core';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { QUERY_ROOTS } from '../../api/queryRoots';
@@ -30,11 +30,7 @@ export function CrewCard({ route }: { route: PublishedRoute }) {
     onSuccess: () => showToast(t('plans.withdrawn')),
   });
 
-  const containerStops = route.stops.filter((stop) => stop.kind === 'container');
-  const totalCount = containerStops.length;
-  const finishedCount = containerStops.filter((stop) => stop.state !== 'pending').length;
-  const skippedCount = containerStops.filter((stop) => stop.state === 'skipped').length;
-  const percent = totalCount === 0 ? 100 : (100 * finishedCount) / totalCount;
+  const { containerCount: totalCount, finishedCount, skippedCount, progressPct } = summarizeRoute(route);
 
   async function confirmWithdrawal() {
     const isConfirmed = await requestConfirmation({
@@ -77,8 +73,8 @@ export function CrewCard({ route }: { route: PublishedRoute }) {
         />
         <LabelledBar
           label={t('route.progress', { finishedCount, totalCount })}
-          value={formatPercent(percent)}
-          percent={percent}
+          value={formatPercent(progressPct)}
+          percent={progressPct}
         />
       </Card>
       {openSheet === 'route' && (

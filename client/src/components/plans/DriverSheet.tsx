@@ -1,4 +1,4 @@
-import type { PublishedRoute } from '@fillway/core';
+import { createTextMatcher, type PublishedRoute } from '@fillway/core';
 import { useQuery } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -28,9 +28,9 @@ export function DriverSheet({ route, onClose }: { route: PublishedRoute; onClose
       onClose();
     },
   });
+  const matchesSearch = createTextMatcher(searchText);
   const drivers = (query.data ?? []).filter(
-    ({ id, name, isDisabled }) =>
-      !isDisabled && !busyUserIds.has(id) && name.toLowerCase().includes(searchText.trim().toLowerCase()),
+    ({ id, name, isDisabled }) => !isDisabled && !busyUserIds.has(id) && matchesSearch(name),
   );
 
   return (

@@ -1,4 +1,4 @@
-import type { Plan } from '@fillway/core';
+import { summarizeRoute, type Plan } from '@fillway/core';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -25,9 +25,7 @@ function DrivingTimeCard({ plan }: { plan: Plan }) {
   const baselineSeconds = plan.baselineDrivingSeconds ?? drivingSeconds;
   const savedSeconds = baselineSeconds - drivingSeconds;
   const unassignedCount = plan.unassignedContainers.length;
-  const stopCount = plan.routes
-    .flatMap((route) => route.stops)
-    .filter((stop) => stop.kind === 'container').length;
+  const stopCount = plan.routes.reduce((sum, route) => sum + summarizeRoute(route).containerCount, 0);
 
   return (
     <Card>

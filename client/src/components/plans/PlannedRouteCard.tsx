@@ -1,4 +1,4 @@
-import type { PlanRoute } from '@fillway/core';
+import { summarizeRoute, type PlanRoute } from '@fillway/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { lightTheme } from '../../constants/theme';
@@ -20,8 +20,7 @@ interface PlannedRouteCardProps {
 export function PlannedRouteCard({ route, color, onPress }: PlannedRouteCardProps) {
   const { t } = useTranslation();
   const { formatDuration, formatVolume } = useFormatters();
-  const containerCount = route.stops.filter((stop) => stop.kind === 'container').length;
-  const peakLoadL = Math.max(0, ...route.stops.map((stop) => stop.loadL));
+  const { containerCount, peakLoadL } = summarizeRoute(route);
 
   return (
     <Card onPress={onPress}>

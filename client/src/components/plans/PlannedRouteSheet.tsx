@@ -7,7 +7,7 @@ import { useFormatters } from '../../hooks/useFormatters';
 import { MenuRow } from '../MenuRow';
 import { Sheet } from '../Sheet';
 import { ExpandableMenuCard } from './ExpandableMenuCard';
-import { RoutesMap } from './RoutesMap';
+import { listPendingContainerStops, RoutesMap } from './RoutesMap';
 
 export const STOP_STATE_APPEARANCE: Record<PlanStop['state'], Appearance> = {
   pending: { icon: 'map-pin', tone: 'neutral' },
@@ -26,13 +26,20 @@ export function PlannedRouteSheet({ planId, route, actions, onClose }: PlannedRo
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDuration } = useFormatters();
+  const numberedStops = listPendingContainerStops(route);
+  const pendingStops = route.stops.filter(({ state }) => state === 'pending');
+  const finishedStops = route.stops.filter(({ state }) => state !== 'pending');
 
   function openContainer(containerId: string) {
     onClose();
     navigation.navigate('ContainerDetail', { containerId });
   }
 
-  function renderStop({ id, kind, label, state, arrivalSeconds }: PlanStop, stopIndex: number) {
+  function renderStop(stop: PlanStop, stopIndex: number) {
+    const { id, kind, state, arrivalSeconds } = stop;
+    const label = numberedStops.includes(stop)
+      ? `${numberedStops.indexOf(stop) + 1}. ${stop.label}`
+      : stop.label;
     const isContainer = kind === 'container';
     const { icon, tone } = STOP_STATE_APPEARANCE[state];
     return (
@@ -55,7 +62,7 @@ export function PlannedRouteSheet({ planId, route, actions, onClose }: PlannedRo
     >
       <RoutesMap planId={planId} routes={[route]} />
       {actions}
-      <ExpandableMenuCard items={route.stops} renderRow={renderStop} />
+      <ExpandableMenuCard items={[...pendingStops, ...finishedStops]} renderRow={renderStop} />
     </Sheet>
   );
 }

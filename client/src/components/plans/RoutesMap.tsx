@@ -1,4 +1,4 @@
-import { LIMITS, type PlanRoute } from '@fillway/core';
+import { LIMITS, type PlanRoute, type PlanStop } from '@fillway/core';
 import { useTranslation } from 'react-i18next';
 import { usePlanPaths } from '../../hooks/usePlans';
 import { MAX_MARKER_COUNT } from '../map/containerClusters';
@@ -25,9 +25,13 @@ function listSiteMarkers(routes: PlanRoute[]): MapMarker[] {
   return [...markersById.values()];
 }
 
-function listNextStopMarkers({ stops }: PlanRoute): MapMarker[] {
-  return stops
-    .filter(({ kind, state }) => kind === 'container' && state === 'pending')
+/** A stop's number on the map is its position in this list. */
+export function listPendingContainerStops({ stops }: PlanRoute): PlanStop[] {
+  return stops.filter(({ kind, state }) => kind === 'container' && state === 'pending');
+}
+
+function listNextStopMarkers(route: PlanRoute): MapMarker[] {
+  return listPendingContainerStops(route)
     .slice(0, LIMITS.routeStopCount)
     .map((stop, index) => ({ ...stop, icon: { kind: 'stop', stopNumber: index + 1 } }));
 }

@@ -4,7 +4,6 @@ import { StyleSheet, View } from 'react-native';
 import { STREAM_APPEARANCE } from '../../constants/appearance';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
-import { usePublishedRoutes } from '../../hooks/usePlans';
 import { Badge } from '../Badge';
 import { CardHeader } from '../CardHeader';
 import { Icon } from '../Icon';
@@ -13,14 +12,14 @@ import { Touchable } from '../Touchable';
 
 interface VehicleRowProps {
   vehicle: Vehicle;
+  isOnRoute: boolean;
   isSelected: boolean;
   onPress: () => void;
 }
 
-export function VehicleRow({ vehicle, isSelected, onPress }: VehicleRowProps) {
+export function VehicleRow({ vehicle, isOnRoute, isSelected, onPress }: VehicleRowProps) {
   const { t } = useTranslation();
   const { formatDuration, formatVolume } = useFormatters();
-  const hasRoute = usePublishedRoutes().data?.some(({ vehicleId }) => vehicleId === vehicle.id);
   const facts = [
     t(`common.stream.${vehicle.stream}`),
     formatVolume(vehicle.capacityL),
@@ -29,7 +28,7 @@ export function VehicleRow({ vehicle, isSelected, onPress }: VehicleRowProps) {
 
   function renderAnnotation() {
     if (vehicle.driverUserId === null) return <Badge tone="warning" label={t('plans.noDriver')} />;
-    return hasRoute && <Badge tone="info" label={t('plans.onRoute')} />;
+    return isOnRoute && <Badge tone="info" label={t('plans.onRoute')} />;
   }
 
   return (

@@ -24,7 +24,7 @@ export function PhotoRow({ sources, onRemove }: PhotoRowProps) {
   return (
     <View style={styles.row}>
       {sources.map((source, index) => (
-        <View key={index} style={styles.cell}>
+        <View key={index} style={[styles.cell, onRemove && styles.editableCell]}>
           <Touchable
             aria-label={t('reports.photo', { photoNumber: index + 1 })}
             onPress={() => setEnlargedSource(source)}
@@ -57,7 +57,8 @@ export function PhotoRow({ sources, onRemove }: PhotoRowProps) {
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
-  cell: { flex: 1, maxWidth: '33%' },
+  cell: { flex: 1 },
+  editableCell: { maxWidth: '33%' },
   thumbnail: {
     alignItems: 'center',
     justifyContent: 'center',

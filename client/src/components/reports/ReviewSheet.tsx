@@ -4,7 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { QUERY_ROOTS } from '../../api/queryRoots';
 import { useApiMutation } from '../../hooks/useApiMutation';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import type { ReportEntry } from '../../hooks/useReports';
 import { useUserServices } from '../../hooks/useServices';
 import { Button } from '../Button';
@@ -22,7 +22,7 @@ interface ReviewSheetProps {
 export function ReviewSheet({ report, status, onClose }: ReviewSheetProps) {
   const { t } = useTranslation();
   const { api } = useUserServices();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation(t('reports.discardNote'));
   const {
     control,
     handleSubmit,
@@ -40,13 +40,7 @@ export function ReviewSheet({ report, status, onClose }: ReviewSheetProps) {
   const movesContainer = status === 'resolved' && report.type === 'relocated';
 
   async function requestClose() {
-    const confirmation = {
-      title: t('reports.discardNote'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    };
-    if (!isDirty || (await requestConfirmation(confirmation))) onClose();
+    if (!isDirty || (await confirmDiscard())) onClose();
   }
 
   return (

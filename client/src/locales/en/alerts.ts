@@ -5,6 +5,7 @@ export const alerts = {
   manyUnread: '{{count}} or more unread',
   markAllRead: 'Mark all read',
   currentFill: 'Now {{fill}} full',
+  lastKnownFill: 'Last read {{fill}}',
   emptyTitle: 'No alerts',
   emptyMessage: 'Overflows, fill spikes and other sensor events appear here as they happen.',
 };

@@ -33,7 +33,7 @@ export const alertRules: typeof english = {
     container: 'Un contenedor',
   },
   scopeSummary: {
-    all: 'Todos',
+    all: 'Todos los contenedores',
     team: 'Zona eliminada',
     container: 'Contenedor retirado',
   },

@@ -7,6 +7,7 @@ export const alerts: typeof english = {
   manyUnread: '{{count}} o más sin leer',
   markAllRead: 'Marcar leídas',
   currentFill: 'Ahora al {{fill}}',
+  lastKnownFill: 'Último nivel: {{fill}}',
   emptyTitle: 'No hay alertas',
   emptyMessage:
     'Los desbordes, las subidas bruscas y otros eventos de los sensores aparecen aquí en cuanto ocurren.',
