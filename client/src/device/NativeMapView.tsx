@@ -14,7 +14,7 @@ import MapView, {
 import { MARKER_IMAGES } from '../../assets/markers';
 import { computeCenter } from '../components/map/mapBounds';
 import type { MapBounds, MapMarker, MapViewProps, MarkerIcon } from '../components/map/mapTypes';
-import { getMarkerAnchor, getMarkerName } from '../components/map/markerNames';
+import { getMarkerAnchor, getMarkerName, getMarkerZIndex } from '../components/map/markerIcons';
 import { STATUS_APPEARANCE } from '../constants/appearance';
 import { accentColors } from '../constants/theme';
 import { getMapProvider } from './buildSettings';
@@ -36,11 +36,13 @@ function convertToRegion(bounds: MapBounds): Region {
 }
 
 function convertToBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region): MapBounds {
+  // Android reports a negative delta for a view that crosses the antimeridian.
+  const longitudeSpan = longitudeDelta < 0 ? longitudeDelta + 360 : longitudeDelta;
   return {
     south: latitude - latitudeDelta / 2,
-    west: longitude - longitudeDelta / 2,
+    west: longitude - longitudeSpan / 2,
     north: latitude + latitudeDelta / 2,
-    east: longitude + longitudeDelta / 2,
+    east: longitude + longitudeSpan / 2,
   };
 }
 
@@ -67,6 +69,7 @@ const NativeMarker = memo(function NativeMarker({ marker, onPress }: NativeMarke
     <Marker
       coordinate={convertToLatLng(marker)}
       title={marker.label}
+      zIndex={getMarkerZIndex(marker.icon)}
       onPress={() => onPress?.(marker.id)}
       stopPropagation
       {...getIconProps(marker.icon)}

@@ -28,13 +28,19 @@ test('an offline container is grey: an image on Android and a pin colour on iOS'
   );
 });
 
-test('reports the visible region as bounds', () => {
+test.each([
+  [REGION, BOUNDS],
+  [
+    { ...REGION, longitude: -130, longitudeDelta: -240 },
+    { ...BOUNDS, west: -190, east: -70 },
+  ],
+])('reports the region %j as the bounds %j', (region, expectedBounds) => {
   const onBoundsChange = jest.fn();
   render(<NativeMapView cameraBounds={BOUNDS} markers={[]} onBoundsChange={onBoundsChange} />);
 
-  fireEvent(screen.UNSAFE_getByType(MapView), 'regionChangeComplete', REGION);
+  fireEvent(screen.UNSAFE_getByType(MapView), 'regionChangeComplete', region);
 
-  expect(onBoundsChange).toHaveBeenCalledWith(BOUNDS);
+  expect(onBoundsChange).toHaveBeenCalledWith(expectedBounds);
 });
 
 test('moves the camera once the map is ready, when new bounds arrived earlier', () => {

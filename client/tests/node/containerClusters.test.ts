@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { clusterContainers } from '../../src/components/map/containerClusters';
-import { getMarkerName } from '../../src/components/map/markerNames';
+import { getMarkerName } from '../../src/components/map/markerIcons';
 
 const VIEWPORT = { bounds: { south: 42.3, west: -71.2, north: 42.4, east: -71.1 }, widthPx: 390 };
 

@@ -3,7 +3,11 @@ import { Image, Pressable, StyleSheet, View, type GestureResponderEvent } from '
 import Svg, { Circle, Polyline } from 'react-native-svg';
 import { MARKER_IMAGES } from '../../../client/assets/markers';
 import type { MapMarker, MapViewProps } from '../../../client/src/components/map/mapTypes';
-import { getMarkerAnchor, getMarkerName } from '../../../client/src/components/map/markerNames';
+import {
+  getMarkerAnchor,
+  getMarkerName,
+  getMarkerZIndex,
+} from '../../../client/src/components/map/markerIcons';
 import { MARKER_SIZES } from '../../src/assets/markerDrawings';
 import { createProjection, fitCamera, type MapCamera, type Point } from './mapCamera';
 import { StreetGrid } from './StreetGrid';
@@ -23,7 +27,11 @@ function DrawnMarker({ marker, pixel, onPress }: { marker: MapMarker; pixel: Poi
       onPress={onPress}
       style={[
         styles.marker,
-        { left: pixel.x - size.width * anchor.x, top: pixel.y - size.height * anchor.y },
+        {
+          left: pixel.x - size.width * anchor.x,
+          top: pixel.y - size.height * anchor.y,
+          zIndex: getMarkerZIndex(marker.icon),
+        },
       ]}
     >
       <Image source={MARKER_IMAGES[getMarkerName(marker.icon)]} style={size} />

@@ -1,7 +1,7 @@
 import { mkdir, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { getMarkerName } from '../../../client/src/components/map/markerNames';
+import { getMarkerName } from '../../../client/src/components/map/markerIcons';
 import { LOGO_DRAWINGS } from './logoDrawings';
 import { drawMarker, listMarkerIcons, PIXEL_DENSITY } from './markerDrawings';
 import { SAMPLE_PHOTO_DRAWING } from './samplePhoto';

@@ -1,6 +1,6 @@
 import { CONTAINER_STATUSES, LIMITS, type ContainerStatus } from '@fillway/core';
 import type { MarkerIcon, SummaryStatus } from '../../../client/src/components/map/mapTypes';
-import { CLUSTER_SIZES } from '../../../client/src/components/map/markerNames';
+import { CLUSTER_SIZES } from '../../../client/src/components/map/markerIcons';
 
 export const PIXEL_DENSITY = 3;
 const DARK_COLOR = '#0F172A';

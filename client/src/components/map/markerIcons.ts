@@ -1,3 +1,4 @@
+import { LIMITS } from '@fillway/core';
 import type { MarkerIcon } from './mapTypes';
 
 /** A cluster image shows the largest of these counts that the cluster reaches. */
@@ -15,6 +16,11 @@ export function getMarkerName(icon: MarkerIcon): string {
     default:
       return icon.kind;
   }
+}
+
+/** Where stops overlap, the earlier one is drawn on top. */
+export function getMarkerZIndex(icon: MarkerIcon): number {
+  return icon.kind === 'stop' ? LIMITS.routeStopCount - icon.stopNumber : 0;
 }
 
 /** The point of the image that lies on the marker's position: a pin's tip, otherwise the centre. */
