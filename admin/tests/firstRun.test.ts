@@ -102,7 +102,7 @@ test('takes an empty organisation to a published plan, with no console error and
   page.on('request', (request) => contactedHosts.add(new URL(request.url()).host));
   page.on('websocket', (socket) => contactedHosts.add(new URL(socket.url()).host));
 
-  await page.goto('./');
+  await page.goto(`${server.url}/admin/`);
   await submitSignInForm(page, SUPERVISOR.email, SUPERVISOR.password);
   await importContainers(page);
   await drawZone(page);

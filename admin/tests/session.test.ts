@@ -7,7 +7,7 @@ import { clickButton, createPage, expectTexts, openConsole } from './support/bro
 test('refuses a collector at sign-in', async () => {
   const server = await startTestServer();
   const page = await createPage(server);
-  await page.goto('./');
+  await page.goto(`${server.url}/admin/`);
 
   await submitSignInForm(page, server.collector.email, TEST_PASSWORD);
 
@@ -20,7 +20,7 @@ test("shows no page to a browser that holds a collector's token", async () => {
   const server = await startTestServer();
   const page = await createPage(server, (await server.signIn('collector')).token);
 
-  await page.goto('./containers');
+  await page.goto(`${server.url}/admin/containers`);
 
   await expectTexts(page.locator('body')).toEqual([
     'No access The console is for supervisors. Collectors sign in on the Fillway phone app. Sign out',
@@ -31,7 +31,7 @@ test('signing out revokes the session', async () => {
   const server = await startTestServer();
   const supervisor = await server.signIn('supervisor');
   const page = await createPage(server, supervisor.token);
-  await page.goto('./import');
+  await page.goto(`${server.url}/admin/import`);
 
   await clickButton(page, 'Sign out');
 
@@ -43,7 +43,7 @@ test('returns to sign-in when the session ends elsewhere', async () => {
   const server = await startTestServer();
   const supervisor = await server.signIn('supervisor');
   const page = await createPage(server, supervisor.token);
-  await page.goto('./import');
+  await page.goto(`${server.url}/admin/import`);
   await page.getByText('Live', { exact: true }).waitFor();
 
   await supervisor.post('/auth/logout');

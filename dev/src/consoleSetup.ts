@@ -22,6 +22,14 @@ export async function submitSignInForm(page: Page, email: string, password: stri
   await page.getByRole('button', { name: 'Sign in' }).click();
 }
 
+/** A background task runs only after React's queued rendering; the frames around it let the result paint. */
+export async function waitForRender(page: Page): Promise<void> {
+  await page.evaluate(async () => {
+    await new Promise(requestAnimationFrame);
+    await scheduler.postTask(() => new Promise(requestAnimationFrame), { priority: 'background' });
+  });
+}
+
 /** Plans the demo city's day for all of its vehicles, so that the plan pages have content. */
 export async function publishDemoPlan(apiUrl: string): Promise<void> {
   const client = await createSignedInClient(apiUrl, DEMO_SUPERVISOR.email, DEMO_PASSWORD);

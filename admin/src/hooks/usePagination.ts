@@ -1,7 +1,5 @@
 import { useState } from 'react';
 
-const PAGE_SIZE = 50;
-
 export interface PaginationState<Row> {
   pageRows: Row[];
   pageIndex: number;
@@ -11,11 +9,11 @@ export interface PaginationState<Row> {
 }
 
 /** Pages a non-empty list that is already in memory. */
-export function usePagination<Row>(rows: Row[]): PaginationState<Row> {
+export function usePagination<Row>(rows: Row[], pageSize: number): PaginationState<Row> {
   const [requestedIndex, setPageIndex] = useState(0);
   // A live update can shorten the list.
-  const pageIndex = Math.min(requestedIndex, Math.ceil(rows.length / PAGE_SIZE) - 1);
-  const firstRowIndex = pageIndex * PAGE_SIZE;
-  const pageRows = rows.slice(firstRowIndex, firstRowIndex + PAGE_SIZE);
+  const pageIndex = Math.min(requestedIndex, Math.ceil(rows.length / pageSize) - 1);
+  const firstRowIndex = pageIndex * pageSize;
+  const pageRows = rows.slice(firstRowIndex, firstRowIndex + pageSize);
   return { pageRows, pageIndex, firstRowIndex, rowCount: rows.length, setPageIndex };
 }

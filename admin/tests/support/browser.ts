@@ -1,25 +1,25 @@
-import type { Browser, Locator, Page } from 'playwright-core';
-import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
+import type { BrowserContext, Locator, Page } from 'playwright-core';
+import { beforeAll, expect, onTestFinished } from 'vitest';
 import { launchChromium } from '../../../dev/src/chromium';
 import type { TestServer } from '../../../server/tests/support/testServer';
 
-let browser: Browser;
+// A context is slow to create, so the tests of a file share one, and each page starts with empty storage.
+let browserContext: BrowserContext;
 
 beforeAll(async () => {
-  browser = await launchChromium();
+  const browser = await launchChromium();
+  // The time zone differs from that of every organisation in these tests.
+  browserContext = await browser.newContext({ timezoneId: 'Pacific/Honolulu' });
+  return () => browser.close();
 });
-
-afterAll(() => browser.close());
 
 /** A blank page whose clock agrees with the server's. An uncaught exception in it fails the test. */
 export async function createPage(server: TestServer, sessionToken?: string) {
-  const localStorage = sessionToken ? [{ name: 'fillway.sessionToken', value: sessionToken }] : [];
-  const page = await browser.newPage({
-    baseURL: `${server.url}/admin/`,
-    // Differs from every organisation's time zone in these tests.
-    timezoneId: 'Pacific/Honolulu',
-    storageState: { cookies: [], origins: sessionToken ? [{ origin: server.url, localStorage }] : [] },
-  });
+  const page = await browserContext.newPage();
+  await page.addInitScript((token) => {
+    localStorage.clear();
+    if (token) localStorage.setItem('fillway.sessionToken', token);
+  }, sessionToken);
   await page.clock.setSystemTime(server.context.clock());
   const exceptions: Error[] = [];
   page.on('pageerror', (error) => exceptions.push(error));
@@ -34,7 +34,7 @@ export async function createPage(server: TestServer, sessionToken?: string) {
 export async function openConsole(server: TestServer, path = '') {
   const { token } = await server.signIn('supervisor');
   const page = await createPage(server, token);
-  await page.goto(`./${path}`);
+  await page.goto(`${server.url}/admin/${path}`);
   return page;
 }
 

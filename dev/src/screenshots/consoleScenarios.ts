@@ -1,4 +1,5 @@
 import type { Page } from 'playwright-core';
+import { waitForRender } from '../consoleSetup';
 
 export interface ConsoleScenario {
   name: string;
@@ -94,8 +95,9 @@ export const CONSOLE_SCENARIOS: ConsoleScenario[] = [
 /** Resolves when nothing on the page is loading. */
 export async function waitUntilLoaded(page: Page): Promise<void> {
   await page.getByRole('heading', { level: 1, includeHidden: true }).waitFor();
-  await page.evaluate(() => new Promise((resolve) => requestIdleCallback(resolve)));
+  await waitForRender(page);
   await page.locator('[aria-busy]').first().waitFor({ state: 'detached' });
+  await waitForRender(page);
 }
 
 /** `page` must be signed in, and have the console's URL as its baseURL. */

@@ -15,6 +15,7 @@ import { SelectionActions } from './SelectionActions';
 import type { ContainerSort } from './useContainerRows';
 import { useForecastText } from './useForecastText';
 
+const PAGE_SIZE = 50;
 const SORT_ICONS = { ascending: MdArrowUpward, descending: MdArrowDownward, none: MdUnfoldMore };
 
 interface ContainerTableProps {
@@ -26,7 +27,7 @@ interface ContainerTableProps {
 
 export function ContainerTable({ rows, teams, sort, onSort }: ContainerTableProps) {
   const describeForecast = useForecastText();
-  const pagination = usePagination(rows);
+  const pagination = usePagination(rows, PAGE_SIZE);
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
 
   function toggleSelection(containers: Container[], isSelected: boolean) {

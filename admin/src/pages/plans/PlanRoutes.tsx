@@ -1,6 +1,6 @@
 import { summarizeRoute, type Plan, type PlanRoute } from '@fillway/core';
 import { useState } from 'react';
-import { MdDeleteOutline, MdOutlineEco, MdOutlineTimer, MdRemoveCircleOutline } from 'react-icons/md';
+import { MdCompareArrows, MdDeleteOutline, MdOutlineTimer, MdRemoveCircleOutline } from 'react-icons/md';
 import { Card } from '../../components/Card';
 import { StatCard } from '../../components/StatCard';
 import { getRouteColor } from '../../constants/colors';
@@ -38,9 +38,9 @@ function PlanTotals({ plan }: { plan: Plan }) {
         caption="all vehicles together"
       />
       <StatCard
-        label="Against nearest-first"
-        tone="green"
-        icon={MdOutlineEco}
+        label="Versus nearest-first"
+        tone="blue"
+        icon={MdCompareArrows}
         value={describeSaving(plan)}
         caption={`which drives ${formatDuration(plan.baselineDrivingSeconds)}`}
       />

@@ -37,7 +37,7 @@ function PlanHistory() {
     { title: 'Vehicles', kind: 'number', renderCell: ({ vehicleCount }) => vehicleCount },
     { title: 'Containers', kind: 'number', renderCell: ({ containerCount }) => formatNumber(containerCount) },
     { title: 'Driving', kind: 'number', renderCell: ({ drivingSeconds }) => formatDuration(drivingSeconds) },
-    { title: 'Against nearest-first', kind: 'number', renderCell: describeSaving },
+    { title: 'Versus nearest-first', kind: 'number', renderCell: describeSaving },
   ];
   return (
     <>

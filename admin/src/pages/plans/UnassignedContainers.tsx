@@ -6,6 +6,8 @@ import { Table, type Column } from '../../components/Table';
 import { usePagination } from '../../hooks/usePagination';
 import { UNASSIGNED_REASON_LABELS } from './planText';
 
+const PAGE_SIZE = 10;
+
 const COLUMNS: Column<Plan['unassignedContainers'][number]>[] = [
   {
     title: 'Container',
@@ -15,7 +17,7 @@ const COLUMNS: Column<Plan['unassignedContainers'][number]>[] = [
 ];
 
 export function UnassignedContainers({ containers }: { containers: Plan['unassignedContainers'] }) {
-  const pagination = usePagination(containers);
+  const pagination = usePagination(containers, PAGE_SIZE);
   return (
     <Card title="Containers left out" actions={<Pagination pagination={pagination} />}>
       <Table label="Containers left out" columns={COLUMNS} rows={pagination.pageRows} />
