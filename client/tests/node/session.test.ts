@@ -1,5 +1,8 @@
 import { HOUR_MS, MINUTE_MS } from '@fillway/core';
-import { describe, expect, test } from 'vitest';
+import jwt from 'jsonwebtoken';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { startSsoIssuer } from '../../../dev/src/ssoIssuer';
+import { configureSso } from '../../../server/src/services/ssoService';
 import { TEST_PASSWORD } from '../../../server/tests/support/seed';
 import { startTestServer } from '../../../server/tests/support/testServer';
 import { startPhone } from './support/phone';
@@ -27,6 +30,25 @@ describe('sign-in', () => {
     const phone = await startPhone(await startTestServer(), { user: null });
 
     expect(await phone.app.session.signInWithSso('collector@city.example')).toBe('sso_not_configured');
+  });
+
+  test.each([
+    ['nonce-1', 'signed_in'],
+    ['another-nonce', 'sso_refused'],
+    [null, 'cancelled'],
+  ])('through a browser that returns the nonce %s ends as %s', async (nonce, expectedOutcome) => {
+    const server = await startTestServer();
+    const { issuer, clientId, signingKey, close } = await startSsoIssuer({
+      redirectUris: ['org.fillway.app://sso'],
+    });
+    onTestFinished(close);
+    configureSso(server.context, { orgId: server.orgId, issuer, clientId }, ['city.example']);
+    const claims = { iss: issuer, aud: clientId, email: server.collector.email, nonce: 'nonce-1' };
+    const idToken = jwt.sign(claims, signingKey, { algorithm: 'RS256', expiresIn: '10y' });
+    const phone = await startPhone(server, { user: null });
+    phone.device.ssoBrowser.result = nonce && { idToken, nonce };
+
+    expect(await phone.app.session.signInWithSso(server.collector.email)).toBe(expectedOutcome);
   });
 
   test('asks for the location and notification permissions', async () => {

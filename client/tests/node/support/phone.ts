@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
-import { offsetPosition, type Container, type Position, type User } from '@fillway/core';
+import { MINUTE_MS, offsetPosition, type Container, type Position, type User } from '@fillway/core';
 import type { AxiosAdapter } from 'axios';
 import { expect, onTestFinished, vi } from 'vitest';
 import WebSocket from 'ws';
@@ -134,6 +134,17 @@ export class TestPhone {
     this.server.advanceTime(durationMs);
     this.clock.advanceTime(durationMs);
     await this.waitUntilIdle();
+  }
+
+  /** Each step is as long as the longest retry delay. Its heartbeat prevents a reconnect, which also retries. */
+  async runRetries(retryCount: number) {
+    this.clock.areTimersFrozen = this.device.fakePush.isConnected;
+    for (let index = 0; index < retryCount; index++) {
+      await this.advanceTime(4 * MINUTE_MS);
+      if (this.device.fakePush.isConnected) this.device.fakePush.emitEvent({ type: 'heartbeat' });
+      await this.waitUntilIdle();
+    }
+    this.clock.areTimersFrozen = false;
   }
 
   async markCollected({ id }: Pick<Container, 'id'>) {
