@@ -3,7 +3,6 @@ import { randomLcg } from 'd3-random';
 import type { AppContext } from '../../../server/src/context';
 import { listContainers } from '../../../server/src/models/containerModel';
 import { createOrganization } from '../../../server/src/services/organizationService';
-import { raiseSensorTimeoutAlerts } from '../../../server/src/services/sensorTimeoutService';
 import { type ApiClient, createSignedInClient } from '../apiClient';
 import { DEFAULT_CENTER } from './cityLayout';
 import type { DemoCity } from './demoCity';
@@ -80,8 +79,7 @@ export async function seedCity(
 
   await seedFleet(city, client, center);
   const { key: apiKey } = await client.post<CreatedApiKey>('/api-keys', { name: 'Sensor simulator' });
-  const sensors = seedHistory(city);
-  await raiseSensorTimeoutAlerts(context);
+  const sensors = await seedHistory(city);
   await seedReports(city);
   return { center, apiKey, sensors, supervisorClient: client };
 }

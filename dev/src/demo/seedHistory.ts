@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_DUE_THRESHOLD_PCT, HOUR_MS, type SensorMessage } from '@fillway/core';
+import { DEFAULT_DUE_THRESHOLD_PCT, HOUR_MS, MINUTE_MS, type SensorMessage } from '@fillway/core';
 import { createCollection } from '../../../server/src/services/collectionService';
 import { applyReadings } from '../../../server/src/services/readingService';
 import { markAllAlertsRead } from '../../../server/src/models/alertModel';
+import { raiseSensorTimeoutAlerts } from '../../../server/src/services/sensorTimeoutService';
 import { createPastContext, type DemoCity } from './demoCity';
 import { SimulatedSensor } from './SimulatedSensor';
 
@@ -11,6 +12,8 @@ const HISTORY_HOURS = 30 * 24;
 const MAX_CONTAINER_HOURS = 250_000;
 /** Before the last two days, sensors report every third hour. */
 const HOURLY_HISTORY_HOURS = 48;
+/** Sensors report in this many minutes before each hour, and crews collect in the rest of it. */
+const REPORTING_MINUTES = 40;
 const ROUND_INTERVAL_HOURS = 12;
 const LAST_ROUND_AGE_HOURS = 9;
 const UNREAD_ALERT_HOURS = 3;
@@ -28,7 +31,7 @@ function runCollectionRound(city: DemoCity, sensors: SimulatedSensor[], roundSta
 
     const collector =
       collectors.findLast(({ teamIds }) => teamIds.includes(sensor.container.teamId)) ?? collectors[0];
-    const atMs = roundStartMs + Math.ceil(getRandom() * 0.9 * HOUR_MS);
+    const atMs = roundStartMs + Math.ceil(getRandom() * (HOUR_MS - REPORTING_MINUTES * MINUTE_MS));
     createCollection(createPastContext(city, collector, atMs), {
       id: randomUUID(),
       containerId: sensor.container.id,
@@ -40,7 +43,7 @@ function runCollectionRound(city: DemoCity, sensors: SimulatedSensor[], roundSta
 }
 
 /** Replays up to a month of readings and collections, and returns the sensors that still work at the end. */
-export function seedHistory(city: DemoCity): SimulatedSensor[] {
+export async function seedHistory(city: DemoCity): Promise<SimulatedSensor[]> {
   const { context, supervisor, collectors, containers, getRandom } = city;
   const nowMs = context.clock().getTime();
   const historyHours = Math.min(HISTORY_HOURS, Math.floor(MAX_CONTAINER_HOURS / containers.length));
@@ -61,8 +64,10 @@ export function seedHistory(city: DemoCity): SimulatedSensor[] {
     const hourMs = nowMs - ageHours * HOUR_MS;
     if (ageHours === SENSOR_FAILURE_AGE_HOURS)
       sensors = sensors.filter((_, index) => (index + 1) % FAILED_SENSOR_INTERVAL > 0);
-    for (const sensor of sensors)
-      messages.push({ rowNumber: 1, atMs: hourMs, ...sensor.takeReading(hourMs) });
+    sensors.forEach((sensor, index) => {
+      const atMs = hourMs - (index % REPORTING_MINUTES) * MINUTE_MS;
+      messages.push({ rowNumber: index + 1, atMs, ...sensor.takeReading(atMs) });
+    });
 
     if (ageHours % ROUND_INTERVAL_HOURS === LAST_ROUND_AGE_HOURS) {
       flushMessages(hourMs);
@@ -70,6 +75,7 @@ export function seedHistory(city: DemoCity): SimulatedSensor[] {
     }
     if (ageHours === UNREAD_ALERT_HOURS) {
       flushMessages(hourMs);
+      await raiseSensorTimeoutAlerts(createPastContext(city, supervisor, hourMs));
       for (const user of [supervisor, ...collectors]) markAllAlertsRead(context.database, user);
     }
   }
