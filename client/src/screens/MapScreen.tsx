@@ -43,9 +43,11 @@ export function MapScreen() {
       title={t('map.title')}
       subtitle={t('map.inView', { count, formattedCount: formatNumber(count) })}
     >
-      <ContainerMap containers={items} clusters={area.clusters} onBoundsChange={setBounds} />
-      <View style={styles.banner}>
-        <ContainerOfflineBanner />
+      <View style={styles.content}>
+        <View style={styles.banner}>
+          <ContainerOfflineBanner />
+        </View>
+        <ContainerMap containers={items} clusters={area.clusters} onBoundsChange={setBounds} />
       </View>
       <SummaryStrip counts={area.counts} filter={filter} onFilterChange={setFilter} />
     </ScreenLayout>
@@ -53,5 +55,6 @@ export function MapScreen() {
 }
 
 const styles = StyleSheet.create({
-  banner: { position: 'absolute', top: spacing.sm, right: spacing.sm, left: spacing.sm },
+  content: { flex: 1, gap: spacing.xs },
+  banner: { paddingHorizontal: spacing.page },
 });

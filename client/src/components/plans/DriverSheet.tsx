@@ -58,6 +58,7 @@ export function DriverSheet({ route, onClose }: { route: PublishedRoute; onClose
               icon="user"
               label={name}
               detail={t(`settings.role.${role}`)}
+              trailing={null}
               isDisabled={reassignment.isPending}
               onPress={() => reassignment.mutate(id)}
             />

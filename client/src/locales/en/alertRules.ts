@@ -48,7 +48,7 @@ export const alertRules = {
   enabled: 'Enabled',
   enabledHint: 'A disabled rule sends no alerts.',
   offline: 'Saving a rule needs a connection.',
-  invalid: 'Not saved yet. Check the fields marked in red.',
+  invalid: 'Not saved. Check the marked fields.',
   saved: 'Rule saved',
   deleted: 'Rule deleted',
   deleteRule: 'Delete rule',

@@ -50,7 +50,7 @@ export const alertRules: typeof english = {
   enabled: 'Activada',
   enabledHint: 'Una regla desactivada no envía alertas.',
   offline: 'Para guardar una regla necesitas conexión.',
-  invalid: 'Aún no se ha guardado. Revisa los campos marcados en rojo.',
+  invalid: 'No se guardó. Revisa los campos marcados.',
   saved: 'Regla guardada',
   deleted: 'Regla eliminada',
   deleteRule: 'Eliminar regla',
