@@ -14,6 +14,7 @@ beforeAll(async () => {
   const browser = await launchChromium();
   await publishDemoPlan(server.url);
   page = await browser.newPage({ baseURL: `${server.url}/admin/` });
+  await page.addInitScript(axe.source);
   return async () => {
     await browser.close();
     await server.close();
@@ -21,7 +22,6 @@ beforeAll(async () => {
 });
 
 async function listViolations() {
-  await page.evaluate(axe.source);
   const { violations } = await page.evaluate<axe.AxeResults>("axe.run({ resultTypes: ['violations'] })");
   return violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }

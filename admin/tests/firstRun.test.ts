@@ -9,7 +9,7 @@ import {
   chooseFile,
   clickButton,
   clickLink,
-  createPage,
+  preparePage,
   fillFields,
   submitModal,
 } from './support/browser';
@@ -95,7 +95,7 @@ test('takes an empty organisation to a published plan, with no console error and
     userName: 'Sam',
     ...SUPERVISOR,
   });
-  const page = await createPage(server);
+  const page = await preparePage(server);
   const consoleErrors: string[] = [];
   const contactedHosts = new Set<string>();
   page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));

@@ -2,11 +2,11 @@ import { expect, test } from 'vitest';
 import { submitSignInForm } from '../../dev/src/consoleSetup';
 import { TEST_PASSWORD } from '../../server/tests/support/seed';
 import { startTestServer } from '../../server/tests/support/testServer';
-import { clickButton, createPage, expectTexts, openConsole } from './support/browser';
+import { clickButton, preparePage, expectTexts, openConsole } from './support/browser';
 
 test('refuses a collector at sign-in', async () => {
   const server = await startTestServer();
-  const page = await createPage(server);
+  const page = await preparePage(server);
   await page.goto(`${server.url}/admin/`);
 
   await submitSignInForm(page, server.collector.email, TEST_PASSWORD);
@@ -18,7 +18,7 @@ test('refuses a collector at sign-in', async () => {
 
 test("shows no page to a browser that holds a collector's token", async () => {
   const server = await startTestServer();
-  const page = await createPage(server, (await server.signIn('collector')).token);
+  const page = await preparePage(server, (await server.signIn('collector')).token);
 
   await page.goto(`${server.url}/admin/containers`);
 
@@ -30,7 +30,7 @@ test("shows no page to a browser that holds a collector's token", async () => {
 test('signing out revokes the session', async () => {
   const server = await startTestServer();
   const supervisor = await server.signIn('supervisor');
-  const page = await createPage(server, supervisor.token);
+  const page = await preparePage(server, supervisor.token);
   await page.goto(`${server.url}/admin/import`);
 
   await clickButton(page, 'Sign out');
@@ -42,7 +42,7 @@ test('signing out revokes the session', async () => {
 test('returns to sign-in when the session ends elsewhere', async () => {
   const server = await startTestServer();
   const supervisor = await server.signIn('supervisor');
-  const page = await createPage(server, supervisor.token);
+  const page = await preparePage(server, supervisor.token);
   await page.goto(`${server.url}/admin/import`);
   await page.getByText('Live', { exact: true }).waitFor();
 

@@ -1,30 +1,34 @@
-import type { BrowserContext, Locator, Page } from 'playwright-core';
+import type { Locator, Page } from 'playwright-core';
 import { beforeAll, expect, onTestFinished } from 'vitest';
 import { launchChromium } from '../../../dev/src/chromium';
 import type { TestServer } from '../../../server/tests/support/testServer';
 
-// A context is slow to create, so the tests of a file share one, and each page starts with empty storage.
-let browserContext: BrowserContext;
+// A tab is slow to create, so the tests of a file share one.
+let sharedPage: Page;
 
 beforeAll(async () => {
   const browser = await launchChromium();
   // The time zone differs from that of every organisation in these tests.
-  browserContext = await browser.newContext({ timezoneId: 'Pacific/Honolulu' });
+  sharedPage = await browser.newPage({ timezoneId: 'Pacific/Honolulu' });
   return () => browser.close();
 });
 
-/** A blank page whose clock agrees with the server's. An uncaught exception in it fails the test. */
-export async function createPage(server: TestServer, sessionToken?: string) {
-  const page = await browserContext.newPage();
-  await page.addInitScript((token) => {
+/** Gives the page empty storage and the server's time. An uncaught exception in it fails the test. */
+export async function preparePage(server: TestServer, sessionToken?: string) {
+  const page = sharedPage;
+  const initScript = await page.addInitScript((token) => {
     localStorage.clear();
     if (token) localStorage.setItem('fillway.sessionToken', token);
   }, sessionToken);
   await page.clock.setSystemTime(server.context.clock());
+  await page.emulateMedia({ media: 'screen' });
   const exceptions: Error[] = [];
   page.on('pageerror', (error) => exceptions.push(error));
+
   onTestFinished(async () => {
-    await page.close();
+    page.removeAllListeners('pageerror');
+    await initScript.dispose();
+    await page.goto('about:blank');
     expect(exceptions).toEqual([]);
   });
   return page;
@@ -33,7 +37,7 @@ export async function createPage(server: TestServer, sessionToken?: string) {
 /** Opens `path` below /admin/ as the supervisor. */
 export async function openConsole(server: TestServer, path = '') {
   const { token } = await server.signIn('supervisor');
-  const page = await createPage(server, token);
+  const page = await preparePage(server, token);
   await page.goto(`${server.url}/admin/${path}`);
   return page;
 }

@@ -19,6 +19,7 @@ interface CaptureOptions {
 async function saveScreenshot(page: Page, outputFile: string): Promise<void> {
   // A modal is positioned in the viewport, so the rest of the page would show no overlay.
   const hasModal = await page.getByRole('dialog').isVisible();
+  await page.mouse.move(0, 0);
   await page.screenshot({ path: outputFile, fullPage: !hasModal });
 }
 

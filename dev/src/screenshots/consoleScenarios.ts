@@ -1,12 +1,14 @@
 import type { Page } from 'playwright-core';
 import { waitForRender } from '../consoleSetup';
 
-export interface ConsoleScenario {
+type Step = (page: Page) => Promise<unknown>;
+
+interface ConsoleScenario {
   name: string;
-  /** Relative to /admin/. */
-  path: string;
-  /** Takes the loaded page to the state to show. It stores nothing on the server. */
-  interact?: (page: Page) => Promise<void>;
+  /** The sidebar link to start from. */
+  section: string;
+  /** They lead to the state to show, and store nothing on the server. */
+  steps?: Step[];
 }
 
 const SAMPLE_INVENTORY = [
@@ -17,16 +19,28 @@ const SAMPLE_INVENTORY = [
   'N-104,Rowing club,trash,42.3688,-71.1173,80 River Walk',
 ].join('\n');
 
-function clickButton(name: string | RegExp): (page: Page) => Promise<void> {
-  return (page) => page.getByRole('main').getByRole('button', { name }).first().click();
+function clickButton(name: string): Step {
+  return (page) => page.getByRole('button', { name }).first().click();
 }
 
-function openRow(rowText = ''): (page: Page) => Promise<void> {
+function clickLink(name: string): Step {
+  return (page) => page.getByRole('link', { name }).click();
+}
+
+function selectOption(name: string, label: string): Step {
+  return (page) => page.getByRole('combobox', { name }).selectOption({ label });
+}
+
+function openRow(rowText = ''): Step {
   return (page) => page.getByRole('row').filter({ hasText: rowText }).getByRole('link').first().click();
 }
 
+function chooseSampleFile(page: Page): Promise<void> {
+  const file = { name: 'new-bins.csv', mimeType: 'text/csv', buffer: Buffer.from(SAMPLE_INVENTORY) };
+  return page.getByLabel('Choose a file').setInputFiles(file);
+}
+
 async function drawZone(page: Page): Promise<void> {
-  await clickButton('Add team')(page);
   await page.getByLabel('Name').fill('Old town');
   for (const [x, y] of [
     [380, 100],
@@ -40,56 +54,42 @@ async function drawZone(page: Page): Promise<void> {
 
 /** Every page and editor of the console, on a demo city that has a published plan. */
 export const CONSOLE_SCENARIOS: ConsoleScenario[] = [
-  { name: 'overview', path: '' },
-  { name: 'containers', path: 'containers', interact: (page) => page.getByRole('checkbox').nth(2).check() },
-  { name: 'container', path: 'containers?status=ok', interact: openRow() },
-  { name: 'plans', path: 'plans' },
-  { name: 'plan-editor', path: 'plans', interact: clickButton('Plan the day') },
-  { name: 'plan', path: 'plans', interact: openRow() },
+  { name: 'overview', section: 'Overview' },
+  { name: 'containers', section: 'Containers', steps: [(page) => page.getByRole('checkbox').nth(2).check()] },
+  { name: 'container', section: 'Containers', steps: [selectOption('Status', 'OK'), openRow()] },
+  { name: 'plans', section: 'Plans' },
+  { name: 'plan-editor', section: 'Plans', steps: [clickButton('Plan the day')] },
+  { name: 'plan', section: 'Plans', steps: [openRow()] },
+  { name: 'route-sheets', section: 'Plans', steps: [openRow(), clickLink('Route sheets')] },
+  { name: 'alerts', section: 'Alerts' },
+  { name: 'alert-rules', section: 'Alerts', steps: [clickLink('Alert rules')] },
   {
-    name: 'route-sheets',
-    path: 'plans',
-    interact: async (page) => {
-      await openRow()(page);
-      await page.getByRole('link', { name: 'Route sheets' }).click();
-      await page.getByRole('combobox', { name: 'Vehicle' }).selectOption({ index: 1 });
-    },
+    name: 'alert-rule-editor',
+    section: 'Alerts',
+    steps: [clickLink('Alert rules'), clickButton('New rule')],
   },
-  { name: 'alerts', path: 'alerts' },
-  { name: 'alert-rules', path: 'alerts/rules' },
-  { name: 'alert-rule-editor', path: 'alerts/rules', interact: clickButton('New rule') },
-  { name: 'reports', path: 'reports' },
-  { name: 'report-damaged', path: 'reports', interact: openRow('Damaged') },
-  { name: 'report-moved', path: 'reports', interact: openRow('Moved') },
-  { name: 'statistics', path: 'statistics' },
-  { name: 'import', path: 'import' },
-  {
-    name: 'import-preview',
-    path: 'import',
-    interact: (page) =>
-      page
-        .getByLabel('Choose a file')
-        .setInputFiles({ name: 'new-bins.csv', mimeType: 'text/csv', buffer: Buffer.from(SAMPLE_INVENTORY) }),
-  },
-  { name: 'people', path: 'people' },
+  { name: 'reports', section: 'Reports' },
+  { name: 'report-damaged', section: 'Reports', steps: [openRow('Damaged')] },
+  { name: 'report-moved', section: 'Reports', steps: [openRow('Moved')] },
+  { name: 'statistics', section: 'Statistics' },
+  { name: 'import', section: 'Import' },
+  { name: 'import-preview', section: 'Import', steps: [chooseSampleFile] },
+  { name: 'people', section: 'People' },
   {
     name: 'person-editor-errors',
-    path: 'people',
-    interact: async (page) => {
-      await clickButton('Add person')(page);
-      await page.getByRole('button', { name: 'Save' }).click();
-    },
+    section: 'People',
+    steps: [clickButton('Add person'), clickButton('Save')],
   },
-  { name: 'teams', path: 'teams' },
-  { name: 'team-editor', path: 'teams', interact: drawZone },
-  { name: 'vehicles', path: 'vehicles' },
-  { name: 'vehicle-editor', path: 'vehicles', interact: clickButton(/^Edit/) },
-  { name: 'sites', path: 'sites' },
-  { name: 'site-editor', path: 'sites', interact: clickButton(/^Edit/) },
-  { name: 'api-keys', path: 'api-keys' },
-  { name: 'settings', path: 'settings' },
-  { name: 'not-found', path: 'missing' },
-  { name: 'load-error', path: 'reports/missing' },
+  { name: 'teams', section: 'Teams and zones' },
+  { name: 'team-editor', section: 'Teams and zones', steps: [clickButton('Add team'), drawZone] },
+  { name: 'vehicles', section: 'Vehicles' },
+  { name: 'vehicle-editor', section: 'Vehicles', steps: [clickButton('Edit')] },
+  { name: 'sites', section: 'Sites' },
+  { name: 'site-editor', section: 'Sites', steps: [clickButton('Edit')] },
+  { name: 'api-keys', section: 'API keys' },
+  { name: 'settings', section: 'Settings' },
+  { name: 'not-found', section: 'Settings', steps: [(page) => page.goto('./missing')] },
+  { name: 'load-error', section: 'Reports', steps: [(page) => page.goto('./reports/missing')] },
 ];
 
 /** Resolves when nothing on the page is loading. */
@@ -101,9 +101,14 @@ export async function waitUntilLoaded(page: Page): Promise<void> {
 }
 
 /** `page` must be signed in, and have the console's URL as its baseURL. */
-export async function showScenario(page: Page, { path, interact }: ConsoleScenario): Promise<void> {
-  await page.goto(`./${path}`);
+export async function showScenario(page: Page, { section, steps = [] }: ConsoleScenario): Promise<void> {
+  const cancelButton = page.getByRole('dialog').getByRole('button', { name: 'Cancel' });
+  if (await cancelButton.isVisible()) await cancelButton.click();
+  await page.getByRole('navigation').getByTitle(section).click();
+  await page.getByRole('heading', { level: 1, name: section }).waitFor();
   await waitUntilLoaded(page);
-  await interact?.(page);
-  await waitUntilLoaded(page);
+  for (const performStep of steps) {
+    await performStep(page);
+    await waitUntilLoaded(page);
+  }
 }
