@@ -184,7 +184,8 @@ describe('a running plan', () => {
   async function startLongPlan() {
     const fleet = await startFleetServer();
     const request = { vehicleIds: [(await fleet.addVehicle()).id], timeLimitSeconds: 300 };
-    for (let index = 0; index < 20; index += 1)
+    // The search ends early on a plan of only a few stops.
+    for (let index = 0; index < 90; index += 1)
       fleet.addDueContainer(`C${index}`, offsetFromDepot(index * 50, 100));
     return { ...fleet, request, planId: await fleet.startPlan(request) };
   }

@@ -2,9 +2,10 @@ import { type DurationMatrix, type Position, UNREACHABLE_SECONDS } from '@fillwa
 import pLimit from 'p-limit';
 import { createSharedMatrix } from '../planning/sharedMatrix';
 import type { ProgressListener } from '../workers/taskProcess';
+import { listMatrixBlocks, type MatrixBlock } from './matrixBlocks';
 import { simplifyLine } from './simplifyLine';
 import type { TravelRouter } from './travelRouter';
-import { buildActorConfig, loadValhalla, MAX_MATRIX_PAIR_COUNT, type ValhallaActor } from './valhalla';
+import { buildActorConfig, loadValhalla, type ValhallaActor } from './valhalla';
 
 /** Litter bins in parks stand up to a few hundred metres from the street where the truck stops. */
 export const MAX_ROAD_DISTANCE_METERS = 500;
@@ -47,26 +48,28 @@ async function computeMatrix(
   points: Position[],
   onProgress?: ProgressListener,
 ): Promise<DurationMatrix> {
-  const pointCount = points.length;
-  const matrix = createSharedMatrix(pointCount);
-  const targets = points.map(buildLocation);
-  const batchRowCount = Math.floor(MAX_MATRIX_PAIR_COUNT / pointCount);
-  const batchCount = Math.ceil(pointCount / batchRowCount);
-  let completedBatchCount = 0;
+  const matrix = createSharedMatrix(points.length);
+  const locations = points.map(buildLocation);
+  const blocks = listMatrixBlocks(points.length);
+  let completedBlockCount = 0;
 
-  async function computeBatch(batchIndex: number): Promise<void> {
-    const firstRowIndex = batchIndex * batchRowCount;
-    const sources = targets.slice(firstRowIndex, firstRowIndex + batchRowCount);
-    const response = await actor.matrix({ ...TRUCK_COSTING, sources, targets, verbose: false });
+  async function computeBlock({ sources, targets }: MatrixBlock): Promise<void> {
+    const response = await actor.matrix({
+      ...TRUCK_COSTING,
+      sources: locations.slice(sources.startIndex, sources.endIndex),
+      targets: locations.slice(targets.startIndex, targets.endIndex),
+      verbose: false,
+    });
     response.sources_to_targets.durations.forEach((row, rowOffset) => {
       const durationsSeconds = row.map((seconds) => seconds ?? UNREACHABLE_SECONDS);
-      matrix.durationsSeconds.set(durationsSeconds, (firstRowIndex + rowOffset) * pointCount);
+      const cellIndex = (sources.startIndex + rowOffset) * points.length + targets.startIndex;
+      matrix.durationsSeconds.set(durationsSeconds, cellIndex);
     });
-    completedBatchCount += 1;
-    onProgress?.(completedBatchCount / batchCount);
+    completedBlockCount += 1;
+    onProgress?.(completedBlockCount / blocks.length);
   }
 
-  await pLimit(REQUEST_CONCURRENCY).map(Array(batchCount).keys(), computeBatch);
+  await pLimit(REQUEST_CONCURRENCY).map(blocks, computeBlock);
   return matrix;
 }
 
