@@ -14,8 +14,13 @@ interface BannerProps extends Appearance {
 }
 
 export function Banner({ icon, tone, message, detail, onPress }: BannerProps) {
-  const { tones } = useTheme();
-  const style = [styles.banner, { backgroundColor: tones[tone].tint }];
+  const { colors, tones } = useTheme();
+  const { tint } = tones[tone];
+  // The neutral tint is too close to the page colour to stand without a border.
+  const style = [
+    styles.banner,
+    { backgroundColor: tint, borderColor: tone === 'neutral' ? colors.border : tint },
+  ];
   const content = (
     <>
       <Icon name={icon} size={18} tone={tone} />
@@ -54,6 +59,7 @@ const styles = StyleSheet.create({
     gap: 10,
     paddingHorizontal: 14,
     paddingVertical: spacing.sm,
+    borderWidth: 1,
     borderRadius: radii.control,
   },
   // A short detail shares the message's line.

@@ -27,6 +27,15 @@ interface SheetProps {
   children: ReactNode;
 }
 
+/** VoiceOver ignores the siblings of a modal view, which here are the screens. */
+function ModalContainer({ children }: { children?: ReactNode }) {
+  return (
+    <View aria-modal style={useStyles().container}>
+      {children}
+    </View>
+  );
+}
+
 /**
  * A modal bottom sheet that is open while it is mounted. Each opening needs a new BottomSheetModal, because
  * dismiss() on a closed one blocks every later present(). The children render in a portal, outside the
@@ -91,6 +100,7 @@ export function Sheet({
       stackBehavior="push"
       enablePanDownToClose={!isLocked}
       keyboardBlurBehavior="restore"
+      containerComponent={ModalContainer}
       backdropComponent={renderBackdrop}
       backgroundStyle={styles.background}
       handleIndicatorStyle={styles.handle}
@@ -99,7 +109,6 @@ export function Sheet({
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
         <View
           role="dialog"
-          aria-modal
           aria-label={title}
           onAccessibilityEscape={onClose}
           style={[styles.content, { paddingBottom: insets.bottom + spacing.lg }]}
@@ -125,6 +134,7 @@ export function Sheet({
 }
 
 const useStyles = createStylesHook(({ colors, tones }) => ({
+  container: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
   background: { borderRadius: radii.sheet, backgroundColor: colors.card },
   handle: { width: 40, backgroundColor: tones.neutral.accent },
   content: { gap: spacing.lg, paddingHorizontal: spacing.page },

@@ -1,5 +1,6 @@
 import type { ContainerStatus, EventType, ReportType, SkipReason, Stream } from '@fillway/core';
 import type { IconName } from '../components/Icon';
+import type { LocalContainer } from '../stores/containerStore';
 import type { Tone } from './theme';
 
 /** Every value has an icon as well as a tone, so that colour is never the only signal. */
@@ -15,6 +16,12 @@ export const STATUS_APPEARANCE: Record<ContainerStatus, Appearance> = {
   collected: { icon: 'check-circle', tone: 'primary' },
   offline: { icon: 'wifi-off', tone: 'neutral' },
 };
+
+/** The appearance of a fill level. After a collection the level is in doubt, so it is never green. */
+export function getFillAppearance({ status, isUnconfirmed }: LocalContainer): Appearance {
+  if (isUnconfirmed) return { icon: 'help-circle', tone: 'warning' };
+  return status === 'collected' ? { icon: 'check-circle', tone: 'neutral' } : STATUS_APPEARANCE[status];
+}
 
 export const STREAM_APPEARANCE: Record<Stream, Appearance> = {
   trash: { icon: 'trash-2', tone: 'neutral' },

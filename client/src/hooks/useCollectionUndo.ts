@@ -8,8 +8,9 @@ export function useCollectionUndo(): (containerId: string, collectionId: string)
   const { collections } = useUserServices();
   return async (containerId, collectionId) => {
     try {
-      await collections.undoCollection({ containerId, collectionId });
-      showToast(t('collection.undone'));
+      const outcome = await collections.undoCollection({ containerId, collectionId });
+      if (outcome === 'undone') showToast(t('collection.undone'));
+      else showToast(t('collection.undoExpired'), { isError: true });
     } catch {
       showToast(t('common.error.notSaved'), { isError: true });
     }

@@ -71,7 +71,8 @@ export function TabNavigator() {
       <Tab.Screen
         name="Reports"
         component={ReportsScreen}
-        options={buildTabOptions(t('common.tabs.reports'), 'clipboard')}
+        // Mounting at start caches the list, so that it opens offline even if it was never viewed.
+        options={{ ...buildTabOptions(t('common.tabs.reports'), 'clipboard'), lazy: false }}
       />
       <Tab.Screen
         name="Settings"

@@ -91,7 +91,13 @@ const useStyles = createStylesHook(({ isDark, colors, tones }) => ({
     gap: spacing.xs,
     padding: spacing.xl,
   },
-  logo: { width: 80, height: 80, borderRadius: radii.card },
+  logo: {
+    width: 80,
+    height: 80,
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.35)',
+    borderRadius: radii.card,
+  },
   brandText: { textAlign: 'center', color: lightTheme.colors.onFill },
   form: {
     gap: spacing.lg,

@@ -181,6 +181,17 @@ describe('filters', () => {
   });
 });
 
+test('a search also lists matching containers that are not due', async () => {
+  await organization.addContainers([{ label: 'Bin A', fillPct: 40 }]);
+  await renderApp(organization);
+
+  await pressButton('Search');
+  await enterText('Label or address', 'bin a');
+
+  expect(await screen.findByRole('heading', { name: 'Not due' })).toBeVisible();
+  await expectRows(['Bin A']);
+});
+
 describe('updates', () => {
   test('arrive on pull to refresh', async () => {
     await renderApp(organization);

@@ -89,3 +89,8 @@ dialog button {
 #root [role='tab'] [dir='auto']:not([aria-hidden]) {
   font-family: -apple-system, BlinkMacSystemFont, 'Segoe UI', Roboto, Helvetica, Arial, sans-serif !important;
 }
+
+/* react-native-web ignores thumbColor while a switch is on. */
+#root div:has(+ input[role='switch']) {
+  background-color: #fff !important;
+}

@@ -1,7 +1,7 @@
 import { computeHoursUntilDue } from '@fillway/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { EVENT_APPEARANCE, STATUS_APPEARANCE } from '../../constants/appearance';
+import { EVENT_APPEARANCE, getFillAppearance } from '../../constants/appearance';
 import { spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
@@ -34,7 +34,7 @@ export function FillCard({ container }: { container: LocalContainer }) {
   const { formatPercent } = useFormatters();
   const { ageText, isStale } = useReadingAge(container.lastReadingAt);
   const { fillPct, status } = container;
-  const { tone } = STATUS_APPEARANCE[status];
+  const { tone } = getFillAppearance(container);
   const alertTypes = container.alertTypes.filter(
     (eventType) => eventType !== status && !(eventType === 'sensor_offline' && isStale),
   );
@@ -69,6 +69,9 @@ export function FillCard({ container }: { container: LocalContainer }) {
       <ForecastBanner container={container} />
       {container.isUnconfirmed && (
         <Banner icon="help-circle" tone="warning" message={t('container.unconfirmed')} />
+      )}
+      {status === 'collected' && !container.isUnconfirmed && (
+        <Banner icon="check-circle" tone="primary" message={t('container.awaitingReading')} />
       )}
       <ContainerFacts container={container} />
     </Card>

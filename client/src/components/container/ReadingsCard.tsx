@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { STATUS_APPEARANCE } from '../../constants/appearance';
+import { getFillAppearance } from '../../constants/appearance';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useReadings } from '../../hooks/useReadings';
 import type { LocalContainer } from '../../stores/containerStore';
@@ -14,7 +14,7 @@ export function ReadingsCard({ container }: { container: LocalContainer }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormatters();
   const { data: readings, isError, refetch } = useReadings(container);
-  const { dueThresholdPct, status } = container;
+  const { dueThresholdPct } = container;
 
   function renderContent() {
     if (readings?.length === 0) return <AppText color="secondary">{t('container.chart.empty')}</AppText>;
@@ -23,7 +23,7 @@ export function ReadingsCard({ container }: { container: LocalContainer }) {
         <ReadingChart
           readings={readings}
           dueThresholdPct={dueThresholdPct}
-          tone={STATUS_APPEARANCE[status].tone}
+          tone={getFillAppearance(container).tone}
         />
       );
     if (!isError) return <LoadingState />;

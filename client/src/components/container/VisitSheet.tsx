@@ -1,7 +1,7 @@
 import type { Container } from '@fillway/core';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useConfirmation } from '../../hooks/useConfirmation';
+import { useDiscardConfirmation } from '../../hooks/useDiscardConfirmation';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Sheet } from '../Sheet';
@@ -29,16 +29,10 @@ export function VisitSheet({
   children,
 }: VisitSheetProps) {
   const { t } = useTranslation();
-  const requestConfirmation = useConfirmation();
+  const confirmDiscard = useDiscardConfirmation(t('collection.discardNote'));
 
   async function confirmClose() {
-    const isConfirmed = await requestConfirmation({
-      title: t('collection.discardNote'),
-      confirmLabel: t('common.discard'),
-      cancelLabel: t('common.keepEditing'),
-      isDestructive: true,
-    });
-    if (isConfirmed) onClose();
+    if (await confirmDiscard()) onClose();
   }
 
   return (

@@ -2,13 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { radii, sizes, spacing } from '../../constants/theme';
+import { spacing } from '../../constants/theme';
 import { useRouteCreation } from '../../hooks/useRouteCreation';
 import { useUser, useUserServices } from '../../hooks/useServices';
+import { AppText } from '../AppText';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { ButtonRow } from '../ButtonRow';
-import { IconButton } from '../IconButton';
+import { Icon } from '../Icon';
+import { Touchable } from '../Touchable';
 
 export function DueFooter() {
   const { t } = useTranslation();
@@ -33,14 +35,16 @@ export function DueFooter() {
       )}
       <View style={styles.footer}>
         {role === 'supervisor' && (
-          <IconButton
-            variant="outlined"
-            tone="primary"
-            icon="truck"
-            label={t('due.plans')}
+          <Touchable
+            aria-label={t('due.plans')}
             onPress={() => navigation.navigate('Plans')}
             style={styles.plansButton}
-          />
+          >
+            <Icon name="truck" tone="primary" />
+            <AppText variant="caption" color="primary" maxFontSizeMultiplier={1.3}>
+              {t('due.plans')}
+            </AppText>
+          </Touchable>
         )}
         <View style={styles.routeButtons}>
           <ButtonRow>
@@ -62,6 +66,6 @@ export function DueFooter() {
 
 const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
-  plansButton: { width: sizes.mainControl, borderRadius: radii.input },
+  plansButton: { alignItems: 'center', justifyContent: 'center', gap: 2 },
   routeButtons: { flex: 1 },
 });

@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import { EVENT_APPEARANCE, STATUS_APPEARANCE } from '../../constants/appearance';
+import { EVENT_APPEARANCE, getFillAppearance } from '../../constants/appearance';
 import { radii, spacing } from '../../constants/theme';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useDistanceText } from '../../hooks/usePosition';
@@ -44,7 +44,7 @@ export const DueRow = memo(function DueRow({ container, onPress }: DueRowProps) 
   const distance = useDistanceText(container);
   const { ageText, isStale } = useReadingAge(container.lastReadingAt);
   const isAssignedElsewhere = useIsAssignedElsewhere(container);
-  const { icon, tone } = STATUS_APPEARANCE[container.status];
+  const { icon, tone } = getFillAppearance(container);
   const percent = container.fillPct === null ? null : formatPercent(container.fillPct);
   const alerts = container.alertTypes.map((eventType) => t(`common.eventType.${eventType}`)).join(', ');
 

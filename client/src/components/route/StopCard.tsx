@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useReorderableDrag } from 'react-native-reorderable-list';
-import { STATUS_APPEARANCE } from '../../constants/appearance';
+import { getFillAppearance } from '../../constants/appearance';
 import { radii, spacing } from '../../constants/theme';
 import { useContainer } from '../../hooks/useContainer';
 import { useFormatters } from '../../hooks/useFormatters';
@@ -84,9 +84,7 @@ export const StopCard = memo(function StopCard({ stop, index, isLast, onOpenShee
                 ) : (
                   <StreamBadge stream={stop.stream} />
                 )}
-                {container && percent !== null && (
-                  <Badge label={percent} {...STATUS_APPEARANCE[container.status]} />
-                )}
+                {container && percent !== null && <Badge label={percent} {...getFillAppearance(container)} />}
               </BadgeRow>
             </View>
           </View>

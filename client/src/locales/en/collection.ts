@@ -10,5 +10,6 @@ export const collection = {
   undoCollection: 'Undo collection',
   undoTitle: 'Undo this collection?',
   undoMessage: '{{label}} will no longer count as collected.',
+  undoExpired: 'It is too late to undo this. Ask a supervisor.',
   undone: 'Collection undone',
 };

@@ -4,6 +4,7 @@ export const container = {
   removedHint: 'It has been removed from the sensor platform.',
   noReading: 'No reading yet',
   readingAge: 'Read {{age}}',
+  awaitingReading: 'The level updates with the sensor’s next reading.',
   unconfirmed: 'The sensor has not confirmed the last collection.',
   forecast: {
     hours_one: 'Due in about {{count}} hour',

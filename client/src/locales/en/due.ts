@@ -8,8 +8,13 @@ export const due = {
   routeAll: 'Route all',
   openRoute: 'Open route',
   plans: 'Plans',
-  checkThese: 'Check these',
-  checkTheseHint: 'Marked collected, but the sensor has not seen them emptied.',
+  sections: {
+    unconfirmed: {
+      title: 'Check these',
+      hint: 'Marked collected, but the sensor has not seen them emptied.',
+    },
+    notDue: { title: 'Not due', hint: 'Other containers that match your search.' },
+  },
   row: {
     fill: '{{percent}} full',
     age: 'read {{age}}',

@@ -12,5 +12,6 @@ export const collection: typeof english = {
   undoCollection: 'Deshacer recogida',
   undoTitle: '¿Deshacer esta recogida?',
   undoMessage: '{{label}} dejará de constar como recogido.',
+  undoExpired: 'Ya es tarde para deshacerlo. Pídeselo a un supervisor.',
   undone: 'Recogida deshecha',
 };

@@ -6,6 +6,7 @@ export const container: typeof english = {
   removedHint: 'Se ha retirado de la plataforma de sensores.',
   noReading: 'Aún sin lecturas',
   readingAge: 'Medido {{age}}',
+  awaitingReading: 'El nivel se actualizará con la próxima lectura.',
   unconfirmed: 'El sensor no ha confirmado la última recogida.',
   forecast: {
     hours_one: 'Por vaciar en {{count}} hora aprox.',

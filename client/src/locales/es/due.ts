@@ -10,8 +10,13 @@ export const due: typeof english = {
   routeAll: 'Crear ruta',
   openRoute: 'Abrir ruta',
   plans: 'Planes',
-  checkThese: 'Revisa estos',
-  checkTheseHint: 'Constan como recogidos, pero el sensor no los ha visto vaciarse.',
+  sections: {
+    unconfirmed: {
+      title: 'Revisa estos',
+      hint: 'Constan como recogidos, pero el sensor no los ha visto vaciarse.',
+    },
+    notDue: { title: 'No hace falta vaciarlos', hint: 'Otros contenedores que coinciden con tu búsqueda.' },
+  },
   row: {
     fill: 'lleno al {{percent}}',
     age: 'medido {{age}}',
