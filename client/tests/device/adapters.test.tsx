@@ -18,14 +18,21 @@ import { createSsoBrowser } from '../../src/device/ssoBrowser';
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
-// The preset imitates Expo Go, about which expo-notifications complains at import.
-jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: () => false }));
 jest.mock('expo-auth-session');
 jest.mock('expo-constants', () => ({ expoConfig: null }));
 jest.mock('expo-crypto', () => ({ randomUUID: () => 'random-uuid' }));
 jest.mock('expo-image-manipulator', () => ({ ImageManipulator: { manipulate: jest.fn() }, SaveFormat: {} }));
 jest.mock('expo-location');
-jest.mock('expo-notifications');
+jest.mock('expo-notifications', () => ({
+  AndroidImportance: {},
+  clearLastNotificationResponse: jest.fn(),
+  getLastNotificationResponse: jest.fn(),
+  getPermissionsAsync: jest.fn(),
+  requestPermissionsAsync: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  setNotificationChannelAsync: jest.fn(),
+  setNotificationHandler: jest.fn(),
+}));
 jest.mock('expo-task-manager');
 jest.mock('react-native-image-picker');
 

@@ -162,7 +162,7 @@ describe('Alert rules', () => {
     await addOverflowRule();
     await openRules();
 
-    fireEvent(await screen.findByRole('switch', { name: 'Spills' }), 'valueChange', false);
+    fireEvent(await screen.findByLabelText('Spills'), 'valueChange', false);
 
     await waitFor(async () =>
       expect(await supervisorApi.listAlertRules()).toMatchObject([{ enabled: false }]),
