@@ -1,4 +1,4 @@
-import { Alert, TextInput, type AlertButton } from 'react-native';
+import { Alert, BackHandler, TextInput, type AlertButton } from 'react-native';
 
 function createElement<Tag extends keyof HTMLElementTagNameMap>(
   tag: Tag,
@@ -31,8 +31,18 @@ function showDialog(title: string, message = '', buttons: AlertButton[] = [{ tex
   dialog.showModal();
 }
 
+/** Escape stands in for Android's back button. */
+const addBackListener: typeof BackHandler.addEventListener = (type, handler) => {
+  function handleKeyDown({ key, timeStamp }: KeyboardEvent): void {
+    if (key === 'Escape') handler({ type, timeStamp });
+  }
+  document.addEventListener('keydown', handleKeyDown);
+  return { remove: () => document.removeEventListener('keydown', handleKeyDown) };
+};
+
 /** Defines the React Native APIs that the app calls and react-native-web lacks. */
 export function installBrowserPolyfills(): void {
   Alert.alert = showDialog;
+  BackHandler.addEventListener = addBackListener;
   Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 }

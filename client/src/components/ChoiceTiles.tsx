@@ -66,7 +66,7 @@ const useStyles = createStylesHook(({ colors, tones }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.md,
     borderWidth: 1,
     borderColor: colors.border,

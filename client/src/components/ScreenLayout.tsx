@@ -107,7 +107,7 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: {
     flexDirection: 'row',
     alignItems: 'center',
-    minHeight: sizes.touchTarget + 2 * spacing.sm,
+    minHeight: sizes.header,
     gap: spacing.sm,
     paddingHorizontal: spacing.page,
     paddingVertical: spacing.sm,

@@ -47,10 +47,11 @@ const toastConfig: ToastConfig = { card: ({ text1, props }) => <ToastCard messag
 
 export function ToastHost() {
   const insets = useSafeAreaInsets();
-  return <Toast config={toastConfig} topOffset={insets.top + spacing.xs} />;
+  // Below the header, so that a toast covers neither Back nor the main action.
+  return <Toast config={toastConfig} topOffset={insets.top + sizes.header} />;
 }
 
-const useStyles = createStylesHook(({ colors }) => ({
+const useStyles = createStylesHook(({ colors, tones }) => ({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -61,7 +62,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.xs,
     borderWidth: 1,
-    borderColor: colors.border,
+    borderColor: tones.neutral.accent,
     borderRadius: radii.input,
     backgroundColor: colors.card,
     boxShadow: '0 6px 20px rgba(11, 18, 32, 0.2)',

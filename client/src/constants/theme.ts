@@ -73,7 +73,7 @@ export const darkTheme: Theme = {
 
 export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, card: 18, page: 20 } as const;
 export const radii = { badge: 8, control: 14, input: 16, card: 20, sheet: 28, round: 999 } as const;
-export const sizes = { touchTarget: 48, mainControl: 56, tabBar: 60, map: 200 } as const;
+export const sizes = { touchTarget: 48, mainControl: 56, header: 64, tabBar: 60, map: 200 } as const;
 export const opacities = { pressed: 0.65, disabled: 0.45 } as const;
 
 /** Text follows the system's size setting up to this factor. */

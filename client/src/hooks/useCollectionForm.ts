@@ -1,4 +1,4 @@
-import { collectionInputSchema, type FillEstimate } from '@fillway/core';
+import { collectionInputSchema, type Container, type FillEstimate } from '@fillway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -6,10 +6,14 @@ import type { z } from 'zod';
 import { showToast } from '../components/Toast';
 import type { LocalContainer } from '../stores/containerStore';
 import { useCollectionUndo } from './useCollectionUndo';
+import { useContainer } from './useContainer';
 import { useFailureMessage } from './useFailureMessage';
 import { useUserServices } from './useServices';
 
 const formSchema = collectionInputSchema.pick({ fillAtPickup: true, note: true });
+
+/** A route stop has these fields too, so a stop that is missing from a partial cache can still be visited. */
+export type VisitedContainer = Pick<Container, 'id' | 'label' | 'stream'>;
 
 interface CollectionForm {
   control: Control<z.input<typeof formSchema>, unknown, z.output<typeof formSchema>>;
@@ -20,19 +24,21 @@ interface CollectionForm {
 }
 
 /** The estimate nearest to the sensor's level is preselected, so that most stops need only Confirm. */
-function estimateFill({ fillPct, status }: LocalContainer): FillEstimate {
-  if (fillPct === null || fillPct >= 75 || status === 'overflow') return 'full';
+function estimateFill(container: LocalContainer | undefined): FillEstimate {
+  const fillPct = container?.fillPct ?? 100;
+  if (fillPct >= 75 || container?.status === 'overflow') return 'full';
   return fillPct >= 25 ? 'half' : 'empty';
 }
 
-export function useCollectionForm(container: LocalContainer, onSaved: () => void): CollectionForm {
+export function useCollectionForm(container: VisitedContainer, onSaved: () => void): CollectionForm {
   const { t } = useTranslation();
   const { collections } = useUserServices();
   const getFailureMessage = useFailureMessage();
   const undoCollection = useCollectionUndo();
+  const cachedContainer = useContainer(container.id);
   const { control, formState, handleSubmit, setError } = useForm({
     resolver: zodResolver(formSchema),
-    defaultValues: { fillAtPickup: estimateFill(container), note: '' },
+    defaultValues: { fillAtPickup: estimateFill(cachedContainer), note: '' },
   });
 
   async function saveCollection({ fillAtPickup, note }: z.output<typeof formSchema>): Promise<void> {

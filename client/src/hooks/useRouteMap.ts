@@ -16,21 +16,20 @@ function buildMarker({ id, lat, lng, label, containerId }: RouteStop, index: num
   };
 }
 
-/** A line from the device through `stops`, which must not be empty. The first `markerCount` are framed. */
-export function useRouteMap(stops: RouteStop[], markerCount: number): MapViewProps {
+/** A line from the device through `stops`, which must not be empty. */
+export function useRouteMap(stops: RouteStop[]): MapViewProps {
   const { position } = useUserServices();
   const fix = useStore(position.store, (state) => state.fix);
 
   const { markers, cameraBounds } = useMemo(() => {
-    const framedStops = stops.slice(0, markerCount);
     // The camera moves when the stops change, and not with every fix.
     const origin = position.store.getState().fix ?? stops[0];
     return {
       // Later markers are drawn over earlier ones, and the next stop must stay visible.
-      markers: framedStops.map(buildMarker).reverse(),
-      cameraBounds: computeCameraBounds([origin, ...framedStops]),
+      markers: stops.map(buildMarker).reverse(),
+      cameraBounds: computeCameraBounds([origin, ...stops]),
     };
-  }, [markerCount, position, stops]);
+  }, [position, stops]);
 
   const path = fix === null ? stops : [fix, ...stops];
   return {

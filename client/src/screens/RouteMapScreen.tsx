@@ -11,7 +11,7 @@ import type { RouteStop } from '../stores/routeStore';
 function StopMap({ stops }: { stops: RouteStop[] }) {
   const navigation = useNavigation();
   const { MapView } = useDeviceViews();
-  const mapProps = useRouteMap(stops, stops.length);
+  const mapProps = useRouteMap(stops);
 
   function openStop(stopId: string) {
     const containerId = stops.find(({ id }) => id === stopId)?.containerId;

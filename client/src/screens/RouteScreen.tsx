@@ -32,9 +32,12 @@ export function RouteScreen({ navigation, route: { params } }: RootScreenProps<'
 
   useEffect(() => {
     if (collectContainerId === undefined) return;
-    setSheet({ type: 'collect', containerId: collectContainerId });
+    const stop = routeService.store
+      .getState()
+      .route?.pendingStops.find(({ id }) => id === collectContainerId);
+    if (stop !== undefined) setSheet({ type: 'collect', stop });
     navigation.setParams({ collectContainerId: undefined });
-  }, [collectContainerId, navigation]);
+  }, [collectContainerId, navigation, routeService]);
 
   function endRoute() {
     navigation.goBack();

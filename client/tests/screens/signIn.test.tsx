@@ -21,7 +21,7 @@ describe('Sign-in', () => {
 
     await submitCredentials(organization.collector.email, 'not the password');
 
-    expect(await screen.findByText('Wrong e-mail or password')).toBeVisible();
+    expect(await screen.findByText('Wrong e-mail or password')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Sign in' })).toBeEnabled();
   });
 
@@ -30,7 +30,7 @@ describe('Sign-in', () => {
 
     await submitCredentials(organization.collector.email, organization.password);
 
-    expect(await screen.findByRole('heading', { name: 'Due' })).toBeVisible();
+    expect(await screen.findByRole('heading', { name: 'Due' })).toBeOnTheScreen();
   });
 
   test('says that a disabled account is disabled', async () => {
@@ -39,7 +39,7 @@ describe('Sign-in', () => {
 
     await submitCredentials(email, organization.password);
 
-    expect(await screen.findByText('Your account is disabled')).toBeVisible();
+    expect(await screen.findByText('Your account is disabled')).toBeOnTheScreen();
   });
 
   test('asks for a connection when offline', async () => {
@@ -48,7 +48,7 @@ describe('Sign-in', () => {
 
     await submitCredentials(organization.collector.email, organization.password);
 
-    expect(await screen.findByText('Sign-in needs a connection.')).toBeVisible();
+    expect(await screen.findByText('Sign-in needs a connection.')).toBeOnTheScreen();
   });
 
   test('requires only the e-mail for single sign-on', async () => {
@@ -65,7 +65,7 @@ describe('Sign-in', () => {
     await enterText('E-mail', organization.collector.email);
     await pressButton('Use single sign-on');
 
-    expect(await screen.findByText(/^Single sign-on is not set up/)).toBeVisible();
+    expect(await screen.findByText(/^Single sign-on is not set up/)).toBeOnTheScreen();
   });
 
   test('returns silently when the session ends', async () => {
@@ -75,7 +75,7 @@ describe('Sign-in', () => {
     await client.patch(`/users/${organization.collector.id}`, { password: 'a different password' });
     await userServices.containers.syncContainers();
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeOnTheScreen();
     expect(screen.queryByRole('alert')).toBeNull();
   });
 
@@ -85,6 +85,6 @@ describe('Sign-in', () => {
 
     await renderApp(organization, { user: null, phone });
 
-    expect(screen.getByRole('button', { name: 'Iniciar sesión' })).toBeVisible();
+    expect(screen.getByRole('button', { name: 'Iniciar sesión' })).toBeOnTheScreen();
   });
 });

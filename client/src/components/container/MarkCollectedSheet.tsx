@@ -1,15 +1,14 @@
 import { FILL_ESTIMATES, LIMITS } from '@fillway/core';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useCollectionForm } from '../../hooks/useCollectionForm';
-import type { LocalContainer } from '../../stores/containerStore';
+import { useCollectionForm, type VisitedContainer } from '../../hooks/useCollectionForm';
 import { Field } from '../Field';
 import { FormTextField } from '../FormTextField';
 import { SegmentedControl } from '../SegmentedControl';
 import { VisitSheet } from './VisitSheet';
 
 interface MarkCollectedSheetProps {
-  container: LocalContainer;
+  container: VisitedContainer;
   onClose: () => void;
 }
 

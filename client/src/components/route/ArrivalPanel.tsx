@@ -41,7 +41,7 @@ function ArrivedStop({ stop, onOpenSheet }: { stop: RouteStop } & Pick<ArrivalPa
             tone="neutral"
             label={t('route.skip.action')}
             accessibilityLabel={t('route.skip.label', { label })}
-            onPress={() => onOpenSheet({ type: 'skip', containerId })}
+            onPress={() => onOpenSheet({ type: 'skip', stop })}
           />
         )}
       </View>
@@ -56,9 +56,10 @@ function ArrivedStop({ stop, onOpenSheet }: { stop: RouteStop } & Pick<ArrivalPa
         <Button
           size="large"
           icon="check-circle"
+          tone={stop.stream === 'recycling' ? STREAM_APPEARANCE.recycling.tone : 'primary'}
           label={t('collection.markCollected')}
           accessibilityLabel={t('route.collectStop', { label, stream })}
-          onPress={() => onOpenSheet({ type: 'collect', containerId })}
+          onPress={() => onOpenSheet({ type: 'collect', stop })}
         />
       )}
     </View>

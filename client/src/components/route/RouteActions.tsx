@@ -48,7 +48,7 @@ function NextStopPanel({ stop, onOpenSheet }: { stop: RouteStop } & Pick<RouteAc
             size="large"
             variant="outlined"
             label={t('collection.markCollected')}
-            onPress={() => onOpenSheet({ type: 'collect', containerId })}
+            onPress={() => onOpenSheet({ type: 'collect', stop })}
           />
         )}
         <Button

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
@@ -16,7 +17,8 @@ export function RouteMapCard({ stops }: { stops: RouteStop[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { MapView } = useDeviceViews();
-  const mapProps = useRouteMap(stops, MARKER_COUNT);
+  const nextStops = useMemo(() => stops.slice(0, MARKER_COUNT), [stops]);
+  const mapProps = useRouteMap(nextStops);
 
   return (
     <View>

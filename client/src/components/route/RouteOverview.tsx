@@ -1,3 +1,4 @@
+import { ARRIVAL_RADIUS_METERS } from '@fillway/core';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
@@ -28,7 +29,9 @@ function RouteProgress({ finishedCount, pendingCount, totalCount }: RouteProgres
   const { t } = useTranslation();
   const { formatDistance } = useFormatters();
   const distance = useStore(useUserServices().trip.store, ({ remainingMeters }) =>
-    remainingMeters ? formatDistance(remainingMeters) : null,
+    remainingMeters !== null && remainingMeters > ARRIVAL_RADIUS_METERS
+      ? formatDistance(remainingMeters)
+      : null,
   );
 
   return (
@@ -88,14 +91,16 @@ export function RouteOverview({ route, onAddStop }: { route: Route; onAddStop: (
         <>
           <RouteMapCard stops={pendingStops} />
           <ButtonRow>
-            <Button
-              variant="outlined"
-              icon="zap"
-              label={t('route.shorten.action')}
-              isLoading={isShortening}
-              isDisabled={!hasFix || pendingStops.length < 2}
-              onPress={shortenRoute}
-            />
+            {route.source.type !== 'published' && (
+              <Button
+                variant="outlined"
+                icon="zap"
+                label={t('route.shorten.action')}
+                isLoading={isShortening}
+                isDisabled={!hasFix || pendingStops.length < 2}
+                onPress={shortenRoute}
+              />
+            )}
             <Button variant="outlined" icon="plus" label={t('route.add.action')} onPress={onAddStop} />
           </ButtonRow>
         </>

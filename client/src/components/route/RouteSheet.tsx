@@ -1,5 +1,4 @@
 import { useTranslation } from 'react-i18next';
-import { useContainer } from '../../hooks/useContainer';
 import { useRouteCreation } from '../../hooks/useRouteCreation';
 import type { RouteStop } from '../../stores/routeStore';
 import { MarkCollectedSheet } from '../container/MarkCollectedSheet';
@@ -17,7 +16,6 @@ interface RouteSheetProps {
 export function RouteSheet({ sheet, pendingStops, onChange }: RouteSheetProps) {
   const { t } = useTranslation();
   const { addStop } = useRouteCreation();
-  const container = useContainer('containerId' in sheet ? sheet.containerId : null);
   const closeSheet = () => onChange(null);
 
   if (sheet.type === 'add') {
@@ -33,7 +31,6 @@ export function RouteSheet({ sheet, pendingStops, onChange }: RouteSheetProps) {
   }
   if (sheet.type === 'menu')
     return <StopMenuSheet stop={sheet.stop} onOpenSheet={onChange} onClose={closeSheet} />;
-  if (container === undefined) return null;
   const ContainerSheet = sheet.type === 'collect' ? MarkCollectedSheet : SkipSheet;
-  return <ContainerSheet key={container.id} container={container} onClose={closeSheet} />;
+  return <ContainerSheet key={sheet.stop.id} container={sheet.stop} onClose={closeSheet} />;
 }

@@ -3,8 +3,8 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { SKIP_REASON_ICONS } from '../../constants/appearance';
+import type { VisitedContainer } from '../../hooks/useCollectionForm';
 import { useUserServices } from '../../hooks/useServices';
-import type { LocalContainer } from '../../stores/containerStore';
 import { ChoiceTiles } from '../ChoiceTiles';
 import { VisitSheet } from '../container/VisitSheet';
 import { Field } from '../Field';
@@ -13,7 +13,7 @@ import { showToast } from '../Toast';
 
 const formSchema = skipInputSchema.pick({ reason: true, note: true });
 
-export function SkipSheet({ container, onClose }: { container: LocalContainer; onClose: () => void }) {
+export function SkipSheet({ container, onClose }: { container: VisitedContainer; onClose: () => void }) {
   const { t } = useTranslation();
   const { trip } = useUserServices();
   const { control, formState, handleSubmit, setError } = useForm({

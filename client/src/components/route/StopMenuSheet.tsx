@@ -50,13 +50,13 @@ export function StopMenuSheet({ stop, onOpenSheet, onClose }: StopMenuSheetProps
           <MenuRow
             icon="check-circle"
             label={t('collection.markCollected')}
-            onPress={() => onOpenSheet({ type: 'collect', containerId })}
+            onPress={() => onOpenSheet({ type: 'collect', stop })}
           />
           <MenuRow
             icon="skip-forward"
             tone="warning"
             label={t('route.skip.title')}
-            onPress={() => onOpenSheet({ type: 'skip', containerId })}
+            onPress={() => onOpenSheet({ type: 'skip', stop })}
           />
           <MenuRow
             icon="info"

@@ -5,7 +5,7 @@ export const collection = {
   note: 'Note (optional)',
   discardNote: 'Discard your note?',
   synced: '{{label}} collected',
-  queued: '{{label}} saved on this phone, waiting to be sent',
+  queued: '{{label}} collected, not sent yet',
   undo: 'Undo',
   undoCollection: 'Undo collection',
   undoTitle: 'Undo this collection?',

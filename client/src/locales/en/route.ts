@@ -64,7 +64,7 @@ export const route = {
     title: 'Skip stop',
     reasonLabel: 'Reason',
     reasonRequired: 'Choose a reason.',
-    hint: 'The container stays due, and supervisors see the reason.',
+    hint: 'It stays due, and supervisors see why.',
     done: '{{label}} skipped',
     reason: {
       blocked: 'Blocked',

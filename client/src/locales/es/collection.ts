@@ -7,7 +7,7 @@ export const collection: typeof english = {
   note: 'Nota (opcional)',
   discardNote: '¿Descartar tu nota?',
   synced: '{{label}} recogido',
-  queued: '{{label}} guardado en el teléfono, pendiente de envío',
+  queued: '{{label}} recogido, aún sin enviar',
   undo: 'Deshacer',
   undoCollection: 'Deshacer recogida',
   undoTitle: '¿Deshacer esta recogida?',

@@ -66,7 +66,7 @@ export const route: typeof english = {
     title: 'Omitir parada',
     reasonLabel: 'Motivo',
     reasonRequired: 'Elige un motivo.',
-    hint: 'El contenedor sigue por vaciar y los supervisores ven el motivo.',
+    hint: 'Sigue por vaciar y tu supervisor ve el motivo.',
     done: '{{label}} omitido',
     reason: {
       blocked: 'Bloqueado',
