@@ -2,6 +2,7 @@
   color-scheme: light;
   --page: #f8fafc;
   --card: #ffffff;
+  --map: #f1f5f9;
   --border: #e2e8f0;
   --control-border: #cbd5e1;
   --text: #0f172a;
@@ -31,6 +32,7 @@
     color-scheme: dark;
     --page: #0b1220;
     --card: #162032;
+    --map: #0f172a;
     --border: #2b3a52;
     --control-border: #41536f;
     --text: #f1f5f9;

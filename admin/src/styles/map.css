@@ -8,7 +8,7 @@
   .map {
     position: absolute;
     inset: 0;
-    background: var(--grey-tint);
+    background: var(--map);
     font: inherit;
     outline-offset: -2px;
   }
@@ -143,17 +143,18 @@
     padding: 1px 7px;
     overflow: hidden;
     border-radius: 6px;
-    background: var(--card);
-    box-shadow: 0 0 0 1px var(--border);
-    color: var(--grey);
-    font-size: 0.6875rem;
+    color: var(--text);
+    font-size: 0.75rem;
     font-weight: 700;
     text-overflow: ellipsis;
     white-space: nowrap;
   }
 
+  /* A zone's label has no icon, and no background that would hide the containers behind it. */
   svg + span {
     top: 28px;
+    background: var(--card);
+    box-shadow: 0 0 0 1px var(--border);
   }
 }
 

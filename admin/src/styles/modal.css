@@ -9,7 +9,7 @@
   display: grid;
   padding: 24px;
   overflow-y: auto;
-  background: rgb(15 23 42 / 0.55);
+  background: rgb(2 6 23 / 0.6);
 }
 
 .modal {
@@ -18,7 +18,9 @@
   border-radius: 24px;
   outline: 0;
   background: var(--card);
-  box-shadow: var(--overlay-shadow);
+  box-shadow:
+    0 0 0 1px var(--border),
+    var(--overlay-shadow);
 }
 
 .modal-wide {

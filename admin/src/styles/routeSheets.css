@@ -1,3 +1,7 @@
+@page {
+  margin: 15mm;
+}
+
 @media print {
   .stack.route-sheets {
     --card-padding: 0px;

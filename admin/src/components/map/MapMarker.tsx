@@ -9,22 +9,15 @@ interface MapMarkerProps {
   position: Position;
   icon?: IconType;
   label?: string;
-  /** `overlayPane` lies below the dots. */
-  pane?: 'markerPane' | 'overlayPane';
 }
 
 /** React renders the content, because Leaflet would parse a string as HTML. */
-export function MapMarker({
-  position: { lat, lng },
-  icon: Icon,
-  label,
-  pane = 'markerPane',
-}: MapMarkerProps) {
+export function MapMarker({ position: { lat, lng }, icon: Icon, label }: MapMarkerProps) {
   const [content] = useState(() => document.createElement('div'));
   const marker = useMemo(() => {
     const icon = L.divIcon({ html: content, className: 'map-marker', iconSize: [0, 0] });
-    return L.marker([lat, lng], { icon, pane, interactive: false, keyboard: false });
-  }, [lat, lng, pane, content]);
+    return L.marker([lat, lng], { icon, interactive: false, keyboard: false });
+  }, [lat, lng, content]);
   useLayer(marker);
 
   return createPortal(

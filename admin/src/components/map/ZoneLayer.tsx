@@ -10,7 +10,7 @@ const ZONE_STYLE = { color: ACCENT_COLORS.blue, weight: 1.5, opacity: 0.55, fill
 function Zone({ name, polygon }: { name: string; polygon: ZonePolygon }) {
   const outline = useMemo(() => L.geoJSON(polygon, { style: ZONE_STYLE, interactive: false }), [polygon]);
   useLayer(outline);
-  return <MapMarker position={outline.getBounds().getCenter()} label={name} pane="overlayPane" />;
+  return <MapMarker position={outline.getBounds().getCenter()} label={name} />;
 }
 
 export function ZoneLayer({ teams }: { teams: Team[] }) {

@@ -123,9 +123,9 @@ export function FileImport({ kind, file, onClose }: FileImportProps) {
       </Card>
       {preview.data && !upload.isSuccess && !upload.isPending && (
         <>
+          <FileSettings kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
           <ColumnMapping kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
           {result && <PreviewRows kind={kind} result={result} />}
-          <FileSettings kind={kind} preview={preview.data} options={options} onChange={changeOptions} />
         </>
       )}
       {result && <RejectedRows result={result} />}

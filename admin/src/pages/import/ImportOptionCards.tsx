@@ -25,7 +25,12 @@ function OptionField({ label, placeholder, choices, value, isRequired, onChange 
     <Field label={label} error={isRequired ? REQUIRED_ERROR : undefined}>
       {(attributes) =>
         choices ? (
-          <select {...attributes} value={value} onChange={({ target }) => onChange(target.value)}>
+          <select
+            {...attributes}
+            autoFocus={isRequired}
+            value={value}
+            onChange={({ target }) => onChange(target.value)}
+          >
             <option value="">{placeholder}</option>
             {Object.entries(choices).map(([choice, choiceLabel]) => (
               <option key={choice} value={choice}>
@@ -37,6 +42,7 @@ function OptionField({ label, placeholder, choices, value, isRequired, onChange 
           <div className="input-frame">
             <input
               {...attributes}
+              autoFocus={isRequired}
               placeholder={placeholder}
               defaultValue={value}
               onBlur={({ currentTarget }) => commitText(currentTarget)}

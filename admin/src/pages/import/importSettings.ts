@@ -46,7 +46,7 @@ export const IMPORT_SETTINGS: ImportSetting[] = [
   {
     name: 'epsg',
     label: 'EPSG code of a national grid',
-    placeholder: 'Latitude and longitude',
+    placeholder: 'None for degrees',
     kinds: ['containers', 'addresses', 'zones'],
   },
   { name: 'timeZone', label: 'Time zone', placeholder: 'The organisation’s', kinds: ['readings'] },
