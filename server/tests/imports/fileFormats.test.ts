@@ -200,6 +200,12 @@ describe('limits', () => {
     });
   });
 
+  test('refuse a sheet of more than 250,000 rows', async () => {
+    const workbook = await buildWorkbook({ Bins: [HEADER, ...Array(249_999).fill([]), ROW] });
+
+    await expect(parseFile('containers', 'xlsx', workbook)).rejects.toThrow('250,000 rows');
+  });
+
   test('refuse a small workbook whose cells span an enormous area', async () => {
     const rows = [HEADER, ...Array(2000).fill([null]), [...Array(16_000).fill(null), 1]];
 

@@ -1,9 +1,10 @@
 import yauzl from 'yauzl';
-import { assertRowCount, assertWithinLimit, HEADER_SEARCH_ROW_COUNT } from './table';
+import { assertWithinLimit } from './table';
 
 const MAX_EXPANDED_MEGABYTES = 150;
 const MAX_CELL_COUNT = 20_000_000;
-const MAX_SHEET_ROW_COUNT = 1_048_576;
+/** The parser copies its row list for every chunk of XML, so its time grows quadratically beyond this. */
+const MAX_SHEET_ROW_COUNT = 250_000;
 /** A `<row>` or `<c>` tag: its name, its attributes, and the slash of an element without content. */
 const TAG_PATTERN = /<(?:\w+:)?(row|c)\b([^<>]*?)(\/?)>/g;
 const REFERENCE_PATTERN = /\sr=["']([A-Z]*)(\d+)/;
@@ -15,21 +16,14 @@ function parseColumnLetters(letters: string): number {
 /** Returns the area from A1 to the last row and the last filled column, which the parser allocates in full. */
 async function countGridCells(xmlChunks: AsyncIterable<Buffer>): Promise<number> {
   let lastRowNumber = 0;
-  let lastFilledRowNumber = 0;
   const filledColumns = new Set<string>();
   for await (const chunk of xmlChunks) {
     for (const [, tagName, attributes, closingSlash] of chunk.toString('latin1').matchAll(TAG_PATTERN)) {
       const [, letters = '', digits = 0] = REFERENCE_PATTERN.exec(attributes) ?? [];
-      if (tagName === 'row') {
-        lastRowNumber = Math.max(lastRowNumber + 1, Number(digits));
-      } else if (closingSlash === '') {
-        lastRowNumber = Math.max(lastRowNumber, Number(digits));
-        lastFilledRowNumber = lastRowNumber;
-        filledColumns.add(letters);
-      }
+      lastRowNumber = Math.max(tagName === 'row' ? lastRowNumber + 1 : lastRowNumber, Number(digits));
+      if (closingSlash === '') filledColumns.add(letters);
     }
-    assertRowCount(lastFilledRowNumber - HEADER_SEARCH_ROW_COUNT);
-    assertWithinLimit(lastRowNumber, MAX_SHEET_ROW_COUNT, 'rows in a sheet, blank rows included');
+    assertWithinLimit(lastRowNumber, MAX_SHEET_ROW_COUNT, 'rows in a sheet (CSV allows more)');
   }
   return lastRowNumber * Math.max(1, ...[...filledColumns].map(parseColumnLetters));
 }
