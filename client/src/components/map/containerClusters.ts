@@ -9,7 +9,7 @@ export const MAX_MARKER_COUNT = 200;
 const STATUS_PRIORITY: SummaryStatus[] = ['overflow', 'due', 'ok', 'offline'];
 
 const TILE_SIZE_PX = 256;
-const CLUSTER_RADIUS_PX = 44;
+const CLUSTER_RADIUS_PX = 40;
 const CELL_SIZE_PX = 16;
 const MAX_ZOOM = 22;
 
@@ -42,7 +42,7 @@ interface GridCell<Item> {
 }
 
 function computeZoom({ bounds, widthPx }: Viewport): number {
-  const zoom = Math.round(Math.log2((360 * widthPx) / ((bounds.east - bounds.west) * TILE_SIZE_PX)));
+  const zoom = Math.floor(Math.log2((360 * widthPx) / ((bounds.east - bounds.west) * TILE_SIZE_PX)));
   return Math.max(0, Math.min(MAX_ZOOM, zoom));
 }
 
