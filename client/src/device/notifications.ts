@@ -52,6 +52,7 @@ export function createNotificationCenter(t: TFunction): NotificationCenter {
     },
 
     dismissNotification: Notifications.dismissNotificationAsync,
+    dismissAllNotifications: Notifications.dismissAllNotificationsAsync,
 
     onTap(listener) {
       const subscription = Notifications.addNotificationResponseReceivedListener(({ notification }) => {

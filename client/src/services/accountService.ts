@@ -24,7 +24,7 @@ export async function readStoredUser(storage: KeyValueStorage, userId: string): 
 }
 
 export async function loadAccountService(context: UserContext, user: User): Promise<AccountService> {
-  const { api, dependencies } = context;
+  const { api, scheduler } = context;
   const store = await loadPersistedStore(context, STORE_NAME, accountSchema, {
     user,
     organization: null,
@@ -34,7 +34,7 @@ export async function loadAccountService(context: UserContext, user: User): Prom
   let refreshedAtMs = -Infinity;
 
   async function fetchAccount(): Promise<void> {
-    if (dependencies.clock.getTimeMs() - refreshedAtMs < REFRESH_INTERVAL_MS) return;
+    if (scheduler.getElapsedMs() - refreshedAtMs < REFRESH_INTERVAL_MS) return;
     const [user, organization, teams] = await Promise.all([
       api.getCurrentUser(),
       api.getOrganization(),
@@ -42,7 +42,7 @@ export async function loadAccountService(context: UserContext, user: User): Prom
     ]);
     // Parsing strips the fields that the phone does not keep.
     store.setState(accountSchema.parse({ user, organization, teams }));
-    refreshedAtMs = dependencies.clock.getTimeMs();
+    refreshedAtMs = scheduler.getElapsedMs();
   }
 
   return { store, refreshAccount: createSerialTask(() => fetchAccount().catch(ignoreError)) };

@@ -18,10 +18,25 @@ export interface CorrectedClock extends ClockService {
 
 export function createCorrectedClock({ clock, storage }: Dependencies): CorrectedClock {
   let offsetMs = 0;
+  let lastDeviceTimeMs = clock.getTimeMs();
   const store = createStore(() => ({ now: getNow() }));
 
+  function setOffset(newOffsetMs: number): void {
+    offsetMs = newOffsetMs;
+    storage.setItem(DEVICE_KEYS.clockOffset, serializeValue(offsetMs)).catch(ignoreError);
+  }
+
+  /** A device time that decreases means that the clock was set back, which the offset must compensate. */
+  function readDeviceTimeMs(): number {
+    const deviceTimeMs = clock.getTimeMs();
+    if (deviceTimeMs < lastDeviceTimeMs) setOffset(offsetMs + lastDeviceTimeMs - deviceTimeMs);
+    lastDeviceTimeMs = deviceTimeMs;
+    return deviceTimeMs;
+  }
+
   function getNow(): Date {
-    return new Date(clock.getTimeMs() + offsetMs);
+    const deviceTimeMs = readDeviceTimeMs();
+    return new Date(deviceTimeMs + offsetMs);
   }
 
   function publishTime(): void {
@@ -38,12 +53,11 @@ export function createCorrectedClock({ clock, storage }: Dependencies): Correcte
     },
     correctOffset(serverTime, sentAtMs) {
       // A request only bounds the offset. Keeping a value within the bounds stops slow requests from adding error.
-      const minOffsetMs = Date.parse(serverTime) - clock.getTimeMs();
+      const minOffsetMs = Date.parse(serverTime) - readDeviceTimeMs();
       const maxOffsetMs = Date.parse(serverTime) - sentAtMs;
       const correctedOffsetMs = Math.min(Math.max(offsetMs, minOffsetMs), maxOffsetMs);
       if (Math.abs(correctedOffsetMs - offsetMs) < OFFSET_TOLERANCE_MS) return;
-      offsetMs = correctedOffsetMs;
-      storage.setItem(DEVICE_KEYS.clockOffset, serializeValue(offsetMs)).catch(ignoreError);
+      setOffset(correctedOffsetMs);
       publishTime();
     },
   };

@@ -37,6 +37,7 @@ export interface NotificationCenter {
   requestPermission(): Promise<PermissionStatus>;
   showNotification(notification: LocalNotification): Promise<void>;
   dismissNotification(id: string): Promise<void>;
+  dismissAllNotifications(): Promise<void>;
   /** The listener receives the stored `target`, unvalidated. */
   onTap(listener: (target: unknown) => void): Unsubscribe;
   /** Returns the `target` of the tap that launched the app, and null on later calls. */
@@ -95,7 +96,7 @@ export interface SecureStorage {
 
 /** Writes are atomic per key and are applied in call order. */
 export interface KeyValueStorage extends SecureStorage {
-  /** The total size of all values: 6 MB on Android. */
+  /** The limit on the total size of all values. */
   capacityBytes: number;
   getAllKeys(): Promise<readonly string[]>;
 }

@@ -1,6 +1,6 @@
 import type { DeviceClock } from './dependencies';
 
-export interface Deadline {
+interface Deadline {
   /** Replaces any earlier schedule. */
   schedule(delayMs: number): void;
   cancel(): void;
@@ -13,6 +13,10 @@ export interface Deadline {
 export interface Scheduler {
   createDeadline(callback: () => void): Deadline;
   runDueDeadlines(): void;
+  /** The time since the scheduler was created. It never decreases, even when the device's clock is set back. */
+  getElapsedMs(): number;
+  /** Resolves in a later turn of the event loop, so that touches and rendering can run first. */
+  yieldToEventLoop(): Promise<void>;
   /** Resolves when `promise` settles or after `timeoutMs`, whichever comes first. */
   waitAtMost(promise: Promise<unknown>, timeoutMs: number): Promise<void>;
   dispose(): void;
@@ -21,6 +25,15 @@ export interface Scheduler {
 export function createScheduler(clock: DeviceClock): Scheduler {
   const entries = new Map<Deadline, { dueAtMs: number; run(): void; cancelTimer(): void }>();
   let isDisposed = false;
+  let elapsedMs = 0;
+  let lastTimeMs = clock.getTimeMs();
+
+  function getElapsedMs(): number {
+    const timeMs = clock.getTimeMs();
+    elapsedMs += Math.max(0, timeMs - lastTimeMs);
+    lastTimeMs = timeMs;
+    return elapsedMs;
+  }
 
   function createDeadline(callback: () => void): Deadline {
     function run(): void {
@@ -32,7 +45,7 @@ export function createScheduler(clock: DeviceClock): Scheduler {
         deadline.cancel();
         if (isDisposed) return;
         const cancelTimer = clock.startTimer(run, Math.max(0, delayMs));
-        entries.set(deadline, { dueAtMs: clock.getTimeMs() + delayMs, run, cancelTimer });
+        entries.set(deadline, { dueAtMs: getElapsedMs() + delayMs, run, cancelTimer });
       },
       cancel() {
         entries.get(deadline)?.cancelTimer();
@@ -44,11 +57,13 @@ export function createScheduler(clock: DeviceClock): Scheduler {
 
   return {
     createDeadline,
+    getElapsedMs,
+    yieldToEventLoop: () => new Promise((resolve) => createDeadline(resolve).schedule(0)),
     runDueDeadlines() {
       for (const deadline of [...entries.keys()]) {
         // An earlier callback may have cancelled or rescheduled this deadline.
         const entry = entries.get(deadline);
-        if (entry !== undefined && entry.dueAtMs <= clock.getTimeMs()) entry.run();
+        if (entry !== undefined && entry.dueAtMs <= getElapsedMs()) entry.run();
       }
     },
     waitAtMost(promise, timeoutMs) {

@@ -41,6 +41,7 @@ export async function loadShiftService(
 
   scheduleEnd();
   store.subscribe(scheduleEnd);
+  context.onDispose(clock.store.subscribe(scheduleEnd));
   position.store.subscribe(({ access }, previousState) => {
     if (access === null || access === previousState.access || store.getState().endsAt === null) return;
     if (access.permissionStatus !== 'granted') void endShift();

@@ -48,3 +48,9 @@ export interface QueueState {
 export function isRetryable({ failure }: QueueItem): boolean {
   return failure?.reason === 'unreachable' || failure?.reason === 'server_error';
 }
+
+/** A synced undo stays while its collection is unsent, because that collection would otherwise apply again. */
+export function listRemovableItems({ items, syncedItems }: QueueState): QueueItem[] {
+  const unsentIds = new Set(items.map(({ id }) => id));
+  return syncedItems.filter((item) => item.kind !== 'undo' || !unsentIds.has(item.input.collectionId));
+}

@@ -27,6 +27,15 @@ test('waits between 15 and 30 seconds before the second attempt', async () => {
   expect(request).toHaveBeenCalledTimes(2);
 });
 
+test('sends no item 1 ms before its nextAttemptAt', async () => {
+  const { phone, request } = await startFailingCollection(networkError);
+  await phone.advanceTime(Date.parse(phone.queueItems[0].nextAttemptAt) - phone.clock.getTimeMs() - 1);
+
+  await phone.setForeground(false);
+
+  expect(request).toHaveBeenCalledTimes(1);
+});
+
 test('waits at least 2 minutes before the fifth attempt', async () => {
   const { phone } = await startFailingCollection(networkError);
 

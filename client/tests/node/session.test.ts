@@ -1,4 +1,4 @@
-import { HOUR_MS, MINUTE_MS } from '@fillway/core';
+import { MINUTE_MS } from '@fillway/core';
 import jwt from 'jsonwebtoken';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { startSsoIssuer } from '../../../dev/src/ssoIssuer';
@@ -158,6 +158,16 @@ describe('a session', () => {
     expect(phone.services.preferences.store.getState().unitSystem).toBe('metric');
   });
 
+  test("keeps a user's displayed notifications from the next user", async () => {
+    const phone = await startPhone(await startTestServer());
+    phone.device.fakePush.emitNotification({ type: 'alert_summary', data: { alertCount: 6 } });
+    await phone.waitUntilIdle();
+
+    await phone.app.session.signOut();
+
+    expect(phone.device.notifications.dismissedIds).toEqual(['alert-summary']);
+  });
+
   test('learns of a changed role when the app is opened 15 minutes later', async () => {
     const server = await startTestServer();
     const phone = await startPhone(server);
@@ -186,36 +196,5 @@ describe('a session', () => {
       nextCursor: null,
       unreadCount: 0,
     });
-  });
-});
-
-describe('a phone whose clock is 2 hours fast', () => {
-  async function startScenario() {
-    const server = await startTestServer();
-    const container = addDueContainer(server, 'A', 100, {
-      fillPct: 40,
-      lastReadingAt: '2026-03-02T07:00:00.000Z',
-    });
-    const phone = await startPhone(server, { clockErrorMs: 2 * HOUR_MS });
-    await phone.setNetwork('offline');
-    await phone.restartApp();
-    return { server, container, phone };
-  }
-
-  test("computes statuses and ages by the server's time, also after an offline start", async () => {
-    const { phone, container } = await startScenario();
-
-    expect(phone.findContainer(container).status).toBe('ok');
-    expect(phone.app.clock.store.getState().now.toISOString()).toBe('2026-03-02T12:00:00.000Z');
-  });
-
-  test("dates a collection by the server's time", async () => {
-    const { server, phone, container } = await startScenario();
-    await phone.markCollected(container);
-    await phone.advanceTime(3 * HOUR_MS);
-
-    await phone.setNetwork('online');
-
-    expect(await listStoredItems(server, '/collections')).toMatchObject([{ at: '2026-03-02T12:00:00.000Z' }]);
   });
 });

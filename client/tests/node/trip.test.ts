@@ -139,6 +139,16 @@ describe('a skipped stop', () => {
       { containerLabel: 'A', reason: 'blocked' },
     ]);
   });
+
+  test('is recorded although the stop left the route while the sheet was open', async () => {
+    const { phone, containerA } = await startScenario();
+    await phone.setNetwork('offline');
+    phone.services.route.removeStop(containerA.id);
+
+    await phone.services.trip.skipStop({ containerId: containerA.id, reason: 'unsafe', note: 'Wasp nest' });
+
+    expect(phone.queueItems).toMatchObject([{ containerLabel: 'A', input: { note: 'Wasp nest' } }]);
+  });
 });
 
 test('measures the remaining distance from the device through the stops', async () => {

@@ -21,6 +21,12 @@ export class FakeClock implements DeviceClock {
     return () => this.timers.delete(timer);
   }
 
+  /** Scripts a user or a network that sets the clock. Running timers keep their remaining delay. */
+  adjustTime(offsetMs: number): void {
+    this.timeMs += offsetMs;
+    for (const timer of this.timers) timer.dueAtMs += offsetMs;
+  }
+
   /** Moves the time in one step, then fires each timer that has become due. */
   advanceTime(durationMs: number): void {
     this.timeMs += durationMs;

@@ -39,6 +39,10 @@ export class FakeNotifications implements NotificationCenter {
     this.dismissedIds.push(id);
   }
 
+  async dismissAllNotifications(): Promise<void> {
+    this.dismissedIds.push(...this.shownNotifications.map(({ id }) => id));
+  }
+
   takeLaunchTap(): unknown {
     const target = this.launchTarget;
     this.launchTarget = null;

@@ -1,5 +1,6 @@
 import { LIMITS } from '@fillway/core';
 import type { AccountState } from '../../stores/accountStore';
+import { listRemovableItems } from '../../stores/queueStore';
 import { createSerialTask, ignoreError } from '../asyncTasks';
 import type { Queue } from '../queue/queueService';
 import type { ContainerService, Store } from '../types';
@@ -48,7 +49,7 @@ export async function loadContainerService(
     if (context.isDisposed() || (isFullSync && !context.dependencies.appState.isForeground())) return;
 
     // Only a request that starts after an item was stored is certain to reflect it.
-    const { syncedItems } = queue.store.getState();
+    const syncedItems = listRemovableItems(queue.store.getState());
     const delta = await fetchContainers(context, isFullSync ? undefined : syncedAt).catch(() => null);
     if (context.isDisposed()) return;
     store.setState({ hasSyncError: delta === null });

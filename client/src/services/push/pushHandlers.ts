@@ -21,7 +21,7 @@ export function createPushHandlers(
   { dependencies, scheduler }: UserContext,
   { account, containers, notifications, queryClient, queue, route, shift }: InternalUserServices,
 ): PushHandlers {
-  const { appState, clock } = dependencies;
+  const { appState } = dependencies;
   const syncDeadline = scheduler.createDeadline(syncChangedContainers);
   let syncedAtMs = -Infinity;
 
@@ -32,7 +32,7 @@ export function createPushHandlers(
   }
 
   function syncChangedContainers(): void {
-    syncedAtMs = clock.getTimeMs();
+    syncedAtMs = scheduler.getElapsedMs();
     void containers.syncContainers();
     invalidateQueries([QUERY_ROOTS.readings, QUERY_ROOTS.skips, QUERY_ROOTS.publishedRoutes]);
     // A supervisor's feed also holds alerts that are pushed only to others.
@@ -60,7 +60,7 @@ export function createPushHandlers(
 
     onContainersChanged() {
       const intervalMs = appState.isForeground() ? FOREGROUND_SYNC_INTERVAL_MS : BACKGROUND_SYNC_INTERVAL_MS;
-      syncDeadline.schedule(Math.max(0, syncedAtMs + intervalMs - clock.getTimeMs()));
+      syncDeadline.schedule(syncedAtMs + intervalMs - scheduler.getElapsedMs());
       scheduler.runDueDeadlines();
     },
   };

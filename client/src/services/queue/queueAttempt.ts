@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@fillway/core';
+import { MINUTE_MS, SECOND_MS } from '@fillway/core';
 import { ApiError } from '../../api/apiError';
 import type { QueueFailure, QueueItem } from '../../stores/queueStore';
 import { computeBackoffMs } from '../asyncTasks';
@@ -7,6 +7,7 @@ import type { UserContext } from '../userContext';
 const MAX_ATTEMPT_COUNT = 5;
 /** The four delays before an item fails add up to between 3.75 and 7.5 minutes. */
 const BASE_RETRY_DELAY_MS = 15 * SECOND_MS;
+const MAX_RETRY_DELAY_MS = 4 * MINUTE_MS;
 
 function sendItem({ api, dependencies }: UserContext, item: QueueItem): Promise<unknown> {
   switch (item.kind) {
@@ -52,6 +53,13 @@ function applyError({ dependencies }: UserContext, item: QueueItem, error: ApiEr
   const delayMs = computeBackoffMs(BASE_RETRY_DELAY_MS, Math.max(attemptCount, 1));
   const nextAttemptAt = new Date(dependencies.clock.getTimeMs() + delayMs).toISOString();
   return { ...item, attemptCount, nextAttemptAt };
+}
+
+/** Zero or negative when `item` can be sent. */
+export function computeRemainingDelayMs({ nextAttemptAt }: QueueItem, deviceTimeMs: number): number {
+  const delayMs = nextAttemptAt === null ? 0 : Date.parse(nextAttemptAt) - deviceTimeMs;
+  // A longer delay means that the device's clock was set back after the last attempt.
+  return delayMs > MAX_RETRY_DELAY_MS ? 0 : delayMs;
 }
 
 /** Sends `item` once and resolves to its next state. */

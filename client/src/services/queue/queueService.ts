@@ -12,7 +12,7 @@ import { getUserKey } from '../storage/storageKeys';
 import { listKeys, readValue, serializeValue } from '../storage/storedValue';
 import type { QueueService } from '../types';
 import type { UserContext } from '../userContext';
-import { attemptItem } from './queueAttempt';
+import { attemptItem, computeRemainingDelayMs } from './queueAttempt';
 
 export interface Queue extends QueueService {
   /** Resolves once the item is persisted. Rejects, queueing nothing, when it is invalid or cannot be. */
@@ -63,8 +63,7 @@ export async function loadQueue(context: UserContext): Promise<Queue> {
     while (!context.isDisposed() && dependencies.network.isConnected()) {
       const item = store.getState().items.find(({ syncState }) => syncState === 'pending');
       if (item === undefined) return;
-      const nowMs = dependencies.clock.getTimeMs();
-      const delayMs = item.nextAttemptAt === null ? 0 : Date.parse(item.nextAttemptAt) - nowMs;
+      const delayMs = computeRemainingDelayMs(item, dependencies.clock.getTimeMs());
       if (delayMs > 0) return retryDeadline.schedule(delayMs);
 
       const attemptedItem = await attemptItem(context, item);

@@ -70,10 +70,8 @@ export async function loadReportDraftService(
     getPhotoUri: (fileName) => photoFiles.getUri(fileName),
 
     async addGalleryPhotos(containerId) {
-      const freeCount = countFreePhotoSlots(containerId);
-      // The picker reads a limit of 0 as unlimited.
-      if (freeCount === 0) return;
-      for (const uri of await photoTools.pickFromGallery(freeCount)) await addPhoto(containerId, uri);
+      const uris = await photoTools.pickFromGallery(countFreePhotoSlots(containerId));
+      for (const uri of uris) await addPhoto(containerId, uri);
     },
 
     removePhoto(containerId, fileName) {

@@ -2,7 +2,8 @@ import { computeDistanceMeters, type Position } from '@fillway/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 import { shallow } from 'zustand/vanilla/shallow';
-import type { RouteStop } from '../../stores/routeStore';
+import { selectContainer, type ContainerState } from '../../stores/containerStore';
+import type { FinishedStop, RouteStop } from '../../stores/routeStore';
 import { ignoreError } from '../asyncTasks';
 import type { Queue } from '../queue/queueService';
 import { loadPersistedStore } from '../storage/persistedStore';
@@ -22,6 +23,7 @@ export interface Trip extends TripService {
 
 interface TripInputs {
   route: RouteEditor;
+  containerStore: Store<ContainerState>;
   positionStore: Store<PositionState>;
   queue: Queue;
   shift: ShiftService;
@@ -33,7 +35,7 @@ function computePathMeters(points: Position[]): number {
 }
 
 export async function loadTrip(context: UserContext, inputs: TripInputs): Promise<Trip> {
-  const { route, positionStore, queue, shift, guidance } = inputs;
+  const { route, containerStore, positionStore, queue, shift, guidance } = inputs;
   const { notifications, appState, haptics } = context.dependencies;
   const notifiedStore = await loadPersistedStore(context, 'trip', tripSchema, { notifiedStopIds: [] });
   const store = createStore<TripState>(() => ({ arrivedStops: [], remainingMeters: null }));
@@ -92,6 +94,14 @@ export async function loadTrip(context: UserContext, inputs: TripInputs): Promis
     if (isStarted() && !hasColocatedStop) await guideToNextStop();
   }
 
+  async function finishStop(stopId: string, outcome: FinishedStop['outcome']): Promise<void> {
+    haptics.playFeedback('success');
+    const stop = findPendingStop(stopId);
+    if (stop === undefined) return;
+    route.finishStop(stopId, outcome);
+    await leaveStop(stop);
+  }
+
   updateTrip();
   route.store.subscribe(updateTrip);
   positionStore.subscribe(updateTrip);
@@ -109,22 +119,15 @@ export async function loadTrip(context: UserContext, inputs: TripInputs): Promis
     },
 
     async skipStop({ containerId, reason, note }) {
-      const stop = findPendingStop(containerId);
-      if (stop === undefined) return;
+      // A new plan or a teammate's collection can remove the stop while the user is entering the reason.
+      const label = (findPendingStop(containerId) ?? selectContainer(containerStore.getState(), containerId))
+        ?.label;
       const id = context.dependencies.createUuid();
       const at = context.clock.getNow().toISOString();
-      await queue.enqueueItem({ kind: 'skip', input: { id, containerId, at, reason, note } }, stop.label);
-      haptics.playFeedback('success');
-      route.finishStop(stop.id, 'skipped');
-      await leaveStop(stop);
+      await queue.enqueueItem({ kind: 'skip', input: { id, containerId, at, reason, note } }, label ?? '');
+      await finishStop(containerId, 'skipped');
     },
 
-    async finishDisposalVisit(stopId) {
-      const stop = findPendingStop(stopId);
-      if (stop === undefined) return;
-      haptics.playFeedback('success');
-      route.finishStop(stop.id, 'done');
-      await leaveStop(stop);
-    },
+    finishDisposalVisit: (stopId) => finishStop(stopId, 'done'),
   };
 }

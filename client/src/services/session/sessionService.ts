@@ -8,7 +8,7 @@ import { requestPasswordSession, requestSsoSession, type SignInResponse } from '
 import { clearStoredSession, readStoredSession, saveSession } from './storedSession';
 import { startUserRuntime, type UserRuntime } from './userRuntime';
 
-export interface SessionManager extends SessionService {
+interface SessionManager extends SessionService {
   /** Restores the stored session once. Resolves to null while signed out; rejects while it is unreadable. */
   loadRuntime(): Promise<UserRuntime | null>;
   dispose(): void;
@@ -52,6 +52,7 @@ export function createSessionManager(appContext: AppContext): SessionManager {
       shiftEnd,
       clearStoredSession(dependencies),
       dependencies.backgroundSync.setEnabled(false),
+      dependencies.notifications.dismissAllNotifications(),
     ]);
   }
 

@@ -48,7 +48,7 @@ export async function loadUserServices(context: UserContext, user: User): Promis
   const due = await loadDueList(context, containerStore, positionStore);
   const route = await loadRouteEditor(context, { containerStore, positionStore, due });
   const guidance = createGuidanceService(dependencies, preferenceStore);
-  const trip = await loadTrip(context, { route, positionStore, queue, shift, guidance });
+  const trip = await loadTrip(context, { route, containerStore, positionStore, queue, shift, guidance });
 
   return {
     api,
