@@ -10,6 +10,7 @@ if (IOS_MAP_PROVIDER !== 'google' && IOS_MAP_PROVIDER !== 'apple') {
   throw new Error(`IOS_MAP_PROVIDER must be "google" or "apple", received "${IOS_MAP_PROVIDER}"`);
 }
 
+const STORAGE_MEGABYTES = 32;
 const BRAND_COLOR = '#15803D';
 const NOTIFICATION_ICON = './assets/notificationIcon.png';
 
@@ -70,6 +71,7 @@ const config: ExpoConfig = {
   plugins: [
     // Plugins modify a native file in reverse order, so this one runs after expo-notifications.
     './plugins/withoutRemotePush',
+    ['./plugins/withAsyncStorageSize', { megabytes: STORAGE_MEGABYTES }],
     [
       'expo-location',
       {
@@ -102,6 +104,7 @@ const config: ExpoConfig = {
   ],
   extra: {
     apiUrl: API_URL,
+    storageMegabytes: STORAGE_MEGABYTES,
     mapProviders: {
       android: ANDROID_GOOGLE_MAPS_API_KEY ? 'google' : 'none',
       ios: IOS_MAP_PROVIDER === 'apple' || IOS_GOOGLE_MAPS_API_KEY ? IOS_MAP_PROVIDER : 'none',

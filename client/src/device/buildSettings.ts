@@ -15,3 +15,8 @@ export function getApiUrl(): string {
 export function getMapProvider(): 'google' | 'apple' | 'none' {
   return Constants.expoConfig?.extra?.mapProviders?.[Platform.OS] ?? 'none';
 }
+
+/** Android enforces this limit. iOS has none, so there it only bounds the cache. */
+export function getStorageCapacityBytes(): number {
+  return Constants.expoConfig?.extra?.storageMegabytes * 1024 * 1024;
+}

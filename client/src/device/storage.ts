@@ -1,13 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
-import { Platform } from 'react-native';
 import type { KeyValueStorage, SecureStorage } from '../services/dependencies';
-
-const MEGABYTE = 1024 * 1024;
+import { getStorageCapacityBytes } from './buildSettings';
 
 export const storage: KeyValueStorage = {
-  // Android enforces its limit. iOS has none, so its value only bounds the cache.
-  capacityBytes: (Platform.OS === 'android' ? 6 : 32) * MEGABYTE,
+  capacityBytes: getStorageCapacityBytes(),
   getItem: (key) => AsyncStorage.getItem(key),
   setItem: (key, value) => AsyncStorage.setItem(key, value),
   removeItem: (key) => AsyncStorage.removeItem(key),

@@ -19,6 +19,7 @@ function introspectConfig(buildSettings) {
     infoPlist: ios.infoPlist,
     entitlements: ios.entitlements,
     manifest: android.manifest.manifest,
+    gradleProperties: android.gradleProperties,
   };
 }
 
@@ -57,6 +58,14 @@ describe('with no build settings', () => {
 
   test('Android backup is disabled', () => {
     expect(config.manifest.application[0].$['android:allowBackup']).toBe('false');
+  });
+
+  test('Android gives AsyncStorage 32 MB', () => {
+    expect(config.gradleProperties).toContainEqual({
+      type: 'property',
+      key: 'AsyncStorage_db_size_in_MB',
+      value: '32',
+    });
   });
 
   test('iOS has these usage strings and no other', () => {
@@ -102,9 +111,10 @@ describe('with a server address and map keys', () => {
     });
   });
 
-  test('the app can read the server address and the map providers', () => {
+  test('the app can read its build settings', () => {
     expect(config.extra).toEqual({
       apiUrl: 'https://fillway.example.org',
+      storageMegabytes: 32,
       mapProviders: { android: 'google', ios: 'google' },
     });
   });

@@ -1,6 +1,6 @@
 import type { KeyValueStorage } from '../../../client/src/services/dependencies';
 
-const ANDROID_CAPACITY_BYTES = 6 * 1024 * 1024;
+const ANDROID_CAPACITY_BYTES = 32 * 1024 * 1024;
 const ANDROID_READ_LIMIT_BYTES = 2 * 1024 * 1024;
 
 /** Enforces the limits of AsyncStorage on Android, counting one byte per character. */
