@@ -53,7 +53,7 @@ export interface SessionService {
   signOut(): Promise<void>;
 }
 
-export interface PreferenceService {
+interface PreferenceService {
   store: Store<Preferences>;
   updatePreferences(changes: Partial<Preferences>): void;
 }

@@ -177,6 +177,22 @@ describe('the cache', () => {
     expect(phone.findContainer(container).status).toBe('offline');
   });
 
+  test('yields to the event loop while it ages more than 2,000 containers', async () => {
+    const server = await startTestServer();
+    server.database.transaction(() =>
+      Array.from({ length: 2001 }, () => server.addContainer({ fillPct: 40 })),
+    )();
+    const phone = await startPhone(server);
+    await phone.setNetwork('offline');
+    const countOffline = () =>
+      phone.services.containers.store.getState().items.filter(({ status }) => status === 'offline').length;
+
+    await phone.advanceTime(7 * HOUR_MS);
+    expect(countOffline()).toBe(0);
+    await phone.advanceTime(0);
+    expect(countOffline()).toBe(2001);
+  });
+
   test('supplies the cursor after a restart', async () => {
     const { phone } = await startScenario();
 

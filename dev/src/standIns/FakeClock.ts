@@ -21,6 +21,10 @@ export class FakeClock implements DeviceClock {
     return () => this.timers.delete(timer);
   }
 
+  hasDueTimer(): boolean {
+    return [...this.timers].some(({ dueAtMs }) => dueAtMs <= this.timeMs);
+  }
+
   /** Scripts a user or a network that sets the clock. Running timers keep their remaining delay. */
   adjustTime(offsetMs: number): void {
     this.timeMs += offsetMs;

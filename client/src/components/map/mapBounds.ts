@@ -4,7 +4,7 @@ import type { MapBounds } from './mapTypes';
 const CAMERA_MARGIN_RATIO = 0.16;
 
 /** `positions` must not be empty. */
-export function computeBounds(positions: readonly Position[]): MapBounds {
+function computeBounds(positions: readonly Position[]): MapBounds {
   const bounds = { south: Infinity, west: Infinity, north: -Infinity, east: -Infinity };
   for (const { lat, lng } of positions) {
     if (lat < bounds.south) bounds.south = lat;

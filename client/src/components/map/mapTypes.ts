@@ -23,7 +23,7 @@ export interface MapMarker extends Position {
   icon: MarkerIcon;
 }
 
-export interface MapLine {
+interface MapLine {
   id: string;
   path: Position[];
   color: string;

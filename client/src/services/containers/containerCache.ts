@@ -39,7 +39,7 @@ export interface ContainerDelta {
  * A log of numbered chunks: a snapshot, then deltas. Every prefix of the log is a valid cache, so an
  * interrupted write or a damaged chunk loses only the chunks after it.
  */
-export interface ContainerCache {
+interface ContainerCache {
   loadSnapshot(): Promise<ContainerSnapshot>;
   /** Stores as many of `rows` as fit, in their order. */
   saveSnapshot(rows: ContainerRow[], syncedAt: string): Promise<void>;

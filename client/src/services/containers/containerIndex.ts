@@ -9,8 +9,11 @@ import type { ContainerDelta, ContainerSnapshot } from './containerCache';
 import { getRowId, type ContainerRow } from './containerRow';
 import { buildLocalContainer, groupQueuedChanges, isOutdated, type LocalInputs } from './localContainer';
 
+/** Checking this many containers takes about a quarter of a frame. */
+const STATUS_BATCH_SIZE = 2000;
+
 /** Holds the server's containers and derives the store from them, the queue and the time. */
-export interface ContainerIndex {
+interface ContainerIndex {
   store: StoreApi<ContainerState>;
   applySnapshot(snapshot: ContainerSnapshot): void;
   applyDelta(delta: ContainerDelta): void;
@@ -29,7 +32,7 @@ function buildIndexById(items: LocalContainer[]): Map<string, number> {
 }
 
 export function createContainerIndex(
-  { clock, onDispose }: UserContext,
+  { clock, scheduler, onDispose }: UserContext,
   accountStore: Store<AccountState>,
   queueStore: Store<QueueState>,
 ): ContainerIndex {
@@ -96,9 +99,15 @@ export function createContainerIndex(
     applyRows(containerIds.flatMap((id) => indexById.get(id) ?? []).map((index) => serverRows[index]));
   }
 
-  function refreshOutdatedItems(): void {
+  async function refreshOutdatedItems(): Promise<void> {
     const inputs = getLocalInputs();
-    const outdatedItems = store.getState().items.filter((item) => isOutdated(item, inputs));
+    const { items } = store.getState();
+    const outdatedItems: LocalContainer[] = [];
+    for (let startIndex = 0; startIndex < items.length; startIndex += STATUS_BATCH_SIZE) {
+      if (startIndex > 0) await scheduler.yieldToEventLoop();
+      const batch = items.slice(startIndex, startIndex + STATUS_BATCH_SIZE);
+      outdatedItems.push(...batch.filter((item) => isOutdated(item, inputs)));
+    }
     refreshItems(outdatedItems.map(({ id }) => id));
   }
 
@@ -119,10 +128,12 @@ export function createContainerIndex(
       store.setState({ syncedAt });
     },
     listRowsByPriority() {
-      const isPriority = store.getState().items.map(isPriorityContainer);
-      return serverRows
-        .filter((_, index) => isPriority[index])
-        .concat(serverRows.filter((_, index) => !isPriority[index]));
+      const priorityRows: ContainerRow[] = [];
+      const otherRows: ContainerRow[] = [];
+      store.getState().items.forEach((item, index) => {
+        (isPriorityContainer(item) ? priorityRows : otherRows).push(serverRows[index]);
+      });
+      return priorityRows.concat(otherRows);
     },
   };
 }

@@ -5,7 +5,7 @@ import { dueFiltersSchema, EMPTY_FILTERS, type DueFilters, type DueState } from 
 import { loadPersistedStore } from '../storage/persistedStore';
 import type { DueService, PositionState, Store } from '../types';
 import type { UserContext } from '../userContext';
-import { filterContainers } from './containerFilters';
+import { filterContainers, searchContainers } from './containerFilters';
 import { createRankedList } from './rankedList';
 
 /** GPS noise on a parked truck must not reorder rows under the user's thumb. */
@@ -67,6 +67,6 @@ export async function loadDueList(
     setFilters: (changes) => filterStore.setState(changes),
     listDueContainers: (filters) => filterContainers(dueList.getContainers(), filters),
     searchContainers: (searchText, maxCount) =>
-      filterContainers(containerStore.getState().items, { ...EMPTY_FILTERS, searchText }).slice(0, maxCount),
+      searchContainers(containerStore.getState().items, searchText, maxCount, () => true),
   };
 }

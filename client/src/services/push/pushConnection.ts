@@ -23,7 +23,7 @@ export interface PushHandlers {
   onContainersChanged(): void;
 }
 
-export interface PushConnection {
+interface PushConnection {
   /** Connects now, whatever the reconnect delay, unless a connection is open or not needed. */
   openConnection(): Promise<void>;
   closeConnection(): void;
