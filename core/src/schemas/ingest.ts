@@ -48,10 +48,10 @@ export const IMPORT_FIELDS = {
 export type ImportField = (typeof IMPORT_FIELDS)[ImportKind][number];
 
 export const DEFAULT_CAPACITY_L = 240;
-export const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
-export const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
-export const DISTANCE_UNITS = ['mm', 'cm', 'm', 'in'] as const;
-export const FILL_UNITS = ['percent', 'fraction'] as const;
+const DATE_ORDERS = ['dayFirst', 'monthFirst'] as const;
+const DECIMAL_SEPARATORS = ['point', 'comma'] as const;
+const DISTANCE_UNITS = ['mm', 'cm', 'm', 'in'] as const;
+const FILL_UNITS = ['percent', 'fraction'] as const;
 
 const addressTextSchema = z.string().min(1).max(300);
 const capacitySchema = z.int().min(1).max(100_000);

@@ -6,7 +6,7 @@ import { findColumnUnit, getVerticalAxisName, matchColumnName } from './columnNa
 import { type Column, type HeaderScorer, listSampleValues, type Table } from './formats/table';
 import { OptionRequiredError, quoteValue } from './importErrors';
 
-export interface MappedColumn extends Column {
+interface MappedColumn extends Column {
   /** The unit that the column's name states. */
   unit: string | undefined;
 }
@@ -112,12 +112,19 @@ export function describeColumns(table: Table): string {
   return `Its columns are: ${table.columns.map(({ name }) => quoteValue(name)).join(', ')}.`;
 }
 
+/** An `{items}` body is written against the API, so a property that names no field is ignored, not interpreted. */
+function listCandidateColumns(table: Table, kind: ImportKind): Column[] {
+  if (!table.isItemList) return table.columns;
+  const fieldNames = IMPORT_FIELDS[kind].map(normalizeName);
+  return table.columns.filter(({ name }) => fieldNames.includes(normalizeName(name)));
+}
+
 /** Assigns columns to fields: by `<field>Column` option, then by name, then by their values. */
 export function mapColumns(table: Table, kind: ImportKind, query: ImportQuery): ColumnMapping {
   const mapping: ColumnMapping = new Map();
   if (table.columns.length === 0) return mapping;
   const unusedColumns: UnusedColumns = new Map(
-    table.columns.map((column) => [column, normalizeName(column.name)]),
+    listCandidateColumns(table, kind).map((column) => [column, normalizeName(column.name)]),
   );
   const openFields = new Set<ImportField>(IMPORT_FIELDS[kind]);
 

@@ -1,5 +1,6 @@
+import type { ImportKind } from '@fillway/core';
 import { describe, expect, test } from 'vitest';
-import { parseCsv } from './uploads';
+import { parseCsv, parseFile } from './uploads';
 
 const AT = '2026-03-02T11:00:00Z';
 
@@ -147,6 +148,7 @@ describe('container cells', () => {
   test.each([
     ['id,sensorId', 'A,7.0076E+15', 'may have lost digits'],
     ['id,sensorId', 'A,00aa\nB,00AA', 'repeats row 2'],
+    ['id,volume', 'A,5', 'is under 10 litres'],
     ['id,lat,lng', 'A,0,0', 'placeholder for an unknown position'],
     ['id,lat,lng', 'A,50,8\nB,234670,315900', 'are not degrees'],
     ['id,wkt', 'A,POINT (37.7 -122.4)', 'not a longitude followed by a latitude'],
@@ -169,6 +171,12 @@ describe('epsg', () => {
     expect(items).toMatchObject([{ lat: expect.closeTo(lat, 3), lng: expect.closeTo(lng, 3) }]);
   });
 
+  test('asks whether the separator in a grid coordinate groups thousands', async () => {
+    const lines = ['Easting;Northing', '476,000;5,551,000'];
+
+    await expect(parseCsv('containers', lines, { epsg: 25832 })).rejects.toThrow('Set decimalSeparator');
+  });
+
   test.each([
     ['an unknown code', 999_999, '315904,234671', 'not a coordinate system that Fillway can convert'],
     [
@@ -181,5 +189,29 @@ describe('epsg', () => {
     ['coordinates of another grid', 29902, '3477000,5553000', 'outside the area of EPSG:29902'],
   ])('refuses %s', async (_title, epsg, row, expectedText) => {
     await expect(parseCsv('containers', ['X,Y', row], { epsg })).rejects.toThrow(expectedText);
+  });
+});
+
+describe('an items body', () => {
+  function parseItem(kind: ImportKind, item: object, query = {}) {
+    return parseFile(kind, 'json', JSON.stringify({ items: [item] }), query);
+  }
+
+  test('ignores the properties that name no field', async () => {
+    const { items } = await parseItem('containers', { externalId: 'A', x: 3, y: 4, volume: 35, depth: 2 });
+
+    expect(items).toEqual([{ rowNumber: 1, externalId: 'A' }]);
+  });
+
+  test('reads the property that a column option names', async () => {
+    const { items } = await parseItem('containers', { serial: 'A' }, { externalIdColumn: 'serial' });
+
+    expect(items).toEqual([{ rowNumber: 1, externalId: 'A' }]);
+  });
+
+  test('derives no externalId from a position', async () => {
+    const { errors } = await parseItem('containers', { extId: 'A', lat: 50, lng: 8 });
+
+    expect(errors).toEqual([{ rowNumber: 1, field: 'externalId', message: 'externalId is missing.' }]);
   });
 });

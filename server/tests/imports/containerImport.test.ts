@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { relocateContainer } from '../../src/services/relocationService';
+import { startSensorScenario } from '../support/sensorScenario';
 import { startImportServer } from './importServer';
 import { buildWorkbook } from './uploads';
 
@@ -207,6 +208,18 @@ describe('a re-import', () => {
     await postBody('containers', 'json', [{ externalId: 'A', sensorId: null }]).expect(200);
 
     expect(await listContainers()).toMatchObject([{ sensorId: '00AA' }]);
+  });
+
+  test('confirms a collection by a stored reading when it raises the threshold', async () => {
+    const scenario = await startSensorScenario();
+    await scenario.collectAt(0);
+    await scenario.reportAt(60, { fillPct: 85 });
+
+    await scenario.platform
+      .post('/ingest/containers')
+      .send({ items: [{ externalId: 'A', dueThresholdPct: 90 }] });
+
+    expect((await scenario.getContainer()).status).toBe('ok');
   });
 
   test('keeps only the thresholds that a supervisor set', async () => {

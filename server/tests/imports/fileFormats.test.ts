@@ -49,6 +49,11 @@ describe('CSV', () => {
     ['no bytes', '', 'The upload is empty.'],
     ['only blank lines', '\n \n', 'The file has no header row.'],
     ['an unclosed quote', 'id,lat,lng\n"A,50,8\nB,51,8', 'Row 2 is not valid CSV'],
+    [
+      'a quote that a later row closes',
+      'id,name,lat,lng\nA,"Elm,50,8\nB,"Oak",51,8',
+      'Row 2 is not valid CSV',
+    ],
     ['another encoding', Buffer.from('id,name,lat,lng\nA,Café,50,8', 'latin1'), 'not UTF-8'],
     ['a row of units', 'id,lat,lng,capacity\n,,,gal\nA,50,8,32', 'holds units, such as "gal"'],
   ])('refuses a file with %s', async (_title, content, expectedText) => {

@@ -82,6 +82,18 @@ describe('removeMissing', () => {
     expect((await supervisor.get(`/containers/${id}/readings`)).body.items).toMatchObject([{ fillPct: 45 }]);
   });
 
+  test('needs confirmRemoval when a row has only a sensorId', async () => {
+    const { server, postCsv } = await startImportServer();
+    await postCsv('containers', ['lat,lng', '50,8']);
+    server.addContainer({ sensorId: 'ff01' });
+
+    const { body } = await postCsv('containers', ['lat,lng,sensorId', '50,8,', ',,ff01'], {
+      removeMissing: true,
+    });
+
+    expect(body.error.details.option).toBe('confirmRemoval');
+  });
+
   test('is refused for readings', async () => {
     const { postItems } = await startImportServer();
 

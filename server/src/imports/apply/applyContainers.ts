@@ -16,6 +16,7 @@ import {
   saveInventoryRecord,
 } from '../../models/inventoryModel';
 import { listAllTeams } from '../../models/teamModel';
+import { applyStoredReadings } from '../../services/collectionService';
 import { issueUpdatedAt } from '../../services/containerSyncService';
 import { quoteValue, RowRejection } from '../importErrors';
 import { mergeContainerItem } from './containerMerge';
@@ -125,6 +126,7 @@ function beginBatch(
     if (!job.query.dryRun) {
       updatedAt ??= issueUpdatedAt(context, orgId);
       saveRecord(context, record, updatedAt);
+      if (record.dueThresholdPct > base.dueThresholdPct) applyStoredReadings(database, record.id);
     }
     if (stored !== undefined) return 'updated';
     for (const field of DEFAULTED_FIELDS) if (item[field] === undefined) defaultCounts[field]++;

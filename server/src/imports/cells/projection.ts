@@ -51,10 +51,17 @@ function isInArea([lng, lat]: Coordinates, [north, west, south, east]: EpsgEntry
   return isInLongitude && lat >= south - AREA_MARGIN_DEGREES && lat <= north + AREA_MARGIN_DEGREES;
 }
 
+function getDefinition(epsg: number): string {
+  return definitions[`EPSG:${epsg}`]?.[1] ?? '';
+}
+
+export function isProjectedSystem(epsg: number): boolean {
+  return !getDefinition(epsg).includes('+proj=longlat');
+}
+
 export function createProjection(epsg: number): Projection {
   const entry = findEpsgEntry(epsg);
-  const [, definition = ''] = definitions[`EPSG:${epsg}`] ?? [];
-  const converter = createConverter(definition);
+  const converter = createConverter(getDefinition(epsg));
   if (entry === undefined || converter === undefined) {
     throw new OptionRequiredError(
       'epsg',
@@ -62,11 +69,11 @@ export function createProjection(epsg: number): Projection {
       { field: 'epsg', value: epsg },
     );
   }
-  const isGeographic = definition.includes('+proj=longlat');
+  const expectsProjected = isProjectedSystem(epsg);
   return {
     name: `EPSG:${epsg} (${entry.name})`,
     convertCoordinates(coordinates) {
-      if (isProjected(coordinates) === isGeographic) return undefined;
+      if (isProjected(coordinates) !== expectsProjected) return undefined;
       const degrees = converter.forward(coordinates);
       return isInArea(degrees, entry.bbox) ? degrees : undefined;
     },

@@ -4,7 +4,7 @@ import { isExists } from 'date-fns/isExists';
 import { isValid } from 'date-fns/isValid';
 import { parse } from 'date-fns/parse';
 
-export interface TimestampOptions {
+interface TimestampOptions {
   /** Applies to a time that states no offset. */
   timeZone: string;
   dateOrder: ImportQuery['dateOrder'];

@@ -1,5 +1,5 @@
 import { LIMITS } from '@fillway/core';
-import { CsvError, type Options, parse } from 'csv-parse/sync';
+import { CsvError, type Info, type Options, parse } from 'csv-parse/sync';
 import { ValidationError } from '../../errors';
 import {
   assertRowCount,
@@ -62,13 +62,13 @@ function countFilledLines(bytes: Uint8Array): number {
 function forEachRecord(
   bytes: Buffer,
   options: Options,
-  visitRecord: (cells: string[], endLineNumber: number) => void,
+  visitRecord: (cells: string[], info: Info) => void,
 ): void {
   parse(bytes, {
     ...PARSER_OPTIONS,
     ...options,
-    on_record(cells, { lines }) {
-      visitRecord(cells, lines);
+    on_record(cells, info) {
+      visitRecord(cells, info);
       return null;
     },
   });
@@ -80,9 +80,9 @@ function readSample(bytes: Buffer, delimiter: string, scoreHeader: HeaderScorer)
   forEachRecord(
     bytes,
     { delimiter, to: SAMPLE_ROW_COUNT, skip_records_with_error: true },
-    (cells, endLineNumber) => {
+    (cells, { lines }) => {
       records.push(cells.slice(0, MAX_COLUMN_COUNT + 1));
-      endLineNumbers.push(endLineNumber);
+      endLineNumbers.push(lines);
     },
   );
   return { delimiter, records, endLineNumbers, header: findHeader(records, scoreHeader) };
@@ -95,6 +95,11 @@ function findSyntaxError(cells: string[], headerCells: string[]): string | undef
   if (unpairedCells.every(isBlankCell)) return undefined;
   const advice = isShort ? 'it is incomplete' : 'put values that contain the delimiter in quotes';
   return `The header has ${headerCells.length} cells and the row has ${cells.length}; ${advice}.`;
+}
+
+/** relax_quotes allows an inch mark in a cell, but also lets an unclosed quote merge the lines up to the next quote. */
+function assertPairedQuotes(multilineRecord: Buffer, delimiter: string): void {
+  parse(multilineRecord, { ...PARSER_OPTIONS, delimiter, relax_quotes: false, rtrim: true });
 }
 
 export function readCsvTable(bytes: Buffer, scoreHeader: HeaderScorer): Table {
@@ -117,14 +122,20 @@ export function readCsvTable(bytes: Buffer, scoreHeader: HeaderScorer): Table {
       // The parser creates an Error for each record whose length differs from the first, so titles are skipped.
       const options = { delimiter, from_line: (endLineNumbers[header.index - 1] ?? 0) + 1 };
       let rowNumber = header.index;
+      let previousEnd = { lines: Infinity, bytes: 0 };
       try {
-        forEachRecord(bytes, options, (cells) => {
+        forEachRecord(bytes, options, (cells, end) => {
+          if (end.lines > previousEnd.lines + 1)
+            assertPairedQuotes(bytes.subarray(previousEnd.bytes, end.bytes), delimiter);
+          previousEnd = end;
           const isDataRow = ++rowNumber > header.index + 1 && !cells.every(isBlankCell);
           if (isDataRow) visitRow(cells, rowNumber, findSyntaxError(cells, headerCells));
         });
       } catch (error) {
         if (!(error instanceof CsvError)) throw error;
-        throw new ValidationError(`Row ${rowNumber + 1} is not valid CSV. ${error.message}`);
+        throw new ValidationError(
+          `Row ${rowNumber + 1} is not valid CSV (${error.code}). Check that each of its quotes is closed.`,
+        );
       }
     },
   };

@@ -10,7 +10,7 @@ export interface Column {
 }
 
 /** `syntaxError` is set when the row cannot be divided into the table's columns. */
-export type RowVisitor = (row: Row, rowNumber: number, syntaxError?: string) => void;
+type RowVisitor = (row: Row, rowNumber: number, syntaxError?: string) => void;
 
 /** The common form of every upload format. */
 export interface Table {
@@ -25,7 +25,7 @@ export interface Table {
 /** Returns how many of `cells` are column names that the import can use. */
 export type HeaderScorer = (cells: unknown[]) => number;
 
-export const HEADER_SEARCH_ROW_COUNT = 30;
+const HEADER_SEARCH_ROW_COUNT = 30;
 export const SAMPLE_ROW_COUNT = 200;
 export const MAX_COLUMN_COUNT = 1000;
 

@@ -2,22 +2,23 @@ import { type ContainerItem, containerItemSchema, type Position, type Stream } f
 import { createStreamParser } from '../cells/streams';
 import { getCell, type Row } from '../formats/table';
 import { RowRejection } from '../importErrors';
+import { readNumber, requireFillUnit } from './numericFields';
 import { createPositionReader, requirePositionColumns } from './positionFields';
 import {
   createCellRejection,
   createUniquenessCheck,
   readCell,
   readId,
-  readNumber,
   readText,
   requireColumn,
-  requireFillUnit,
   type RowParser,
   type RowSource,
   validateItem,
 } from './rowFields';
 
 const CLEARABLE_FIELDS = ['address', 'sensorId', 'emptyDistanceMm', 'fullDistanceMm'] as const;
+/** A smaller number is a volume in cubic metres or yards. */
+const MIN_CAPACITY_L = 10;
 /** "T/K" means "to come". */
 const PLACEHOLDER_ADDRESS_PATTERN = /^unknown$|\b(?:tbd|t\/k)$/i;
 
@@ -65,8 +66,13 @@ function readAddress(source: RowSource, row: Row): string | undefined {
 
 function readCapacity(source: RowSource, row: Row): number | undefined {
   const capacityL = readNumber(source, row, 'capacityL');
-  // Gallons convert to fractions of a litre. A small fraction is left to fail validation: 1.1 means m³.
-  return capacityL !== undefined && capacityL >= 10 ? Math.round(capacityL) : capacityL;
+  if (capacityL === undefined) return undefined;
+  if (capacityL < MIN_CAPACITY_L) {
+    const problem = `is under ${MIN_CAPACITY_L} litres; add the unit if it is another one, as in "5 m3"`;
+    throw createCellRejection(source, row, 'capacityL', problem);
+  }
+  // Gallons convert to fractions of a litre.
+  return Math.round(capacityL);
 }
 
 /** In an exported file null is an empty cell; only in `{items}` does it ask to clear a field. */
@@ -88,10 +94,11 @@ export function createContainerRowParser(source: RowSource): RowParser<Container
 
   /** Returns undefined for a row that only its sensorId identifies. */
   function readExternalId(row: Row): string | undefined {
-    if (!source.mapping.has('externalId')) {
+    if (!source.mapping.has('externalId') && !source.table.isItemList) {
       const position = readPosition(row);
       if (position !== undefined) return generatePositionId(position);
-      if (readCell(source, row, 'sensorId') !== undefined) return undefined;
+      // removeMissing compares externalIds, so it would retire the container of such a row.
+      if (!source.query.removeMissing && readCell(source, row, 'sensorId') !== undefined) return undefined;
       throw new RowRejection(
         'externalId',
         'The row has no externalId, and no position from which to derive one.',

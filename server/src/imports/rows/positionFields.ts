@@ -3,7 +3,8 @@ import { type Coordinates, isInDegreeRange, isProjected, parsePoint } from '../c
 import { createProjection } from '../cells/projection';
 import type { Row } from '../formats/table';
 import { OptionRequiredError, quoteValue, RowRejection } from '../importErrors';
-import { createCellRejection, readCell, readNumber, requireColumn, type RowSource } from './rowFields';
+import { readNumber } from './numericFields';
+import { createCellRejection, readCell, requireColumn, type RowSource } from './rowFields';
 
 /**
  * Returns the converter from an upload's coordinates to WGS 84 degrees. Refuses the upload when most of

@@ -3,14 +3,13 @@ import { normalizeName } from '../cells/quantities';
 import { joinDateAndTime, parseTimestamp } from '../cells/timestamps';
 import { type Column, getCell, type Row } from '../formats/table';
 import { OptionRequiredError, RowRejection } from '../importErrors';
+import { readNumber, requireFillUnit } from './numericFields';
 import {
   describeCell,
   readBoolean,
   readCell,
   readId,
-  readNumber,
   requireColumn,
-  requireFillUnit,
   type RowParser,
   type RowSource,
   validateItem,
