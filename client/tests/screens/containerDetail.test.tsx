@@ -8,6 +8,7 @@ import { answerDialog, enterText, pressButton, pressControl } from '../support/u
 
 let organization: TestOrganization;
 let container: Container;
+let teammateServices: ReturnType<typeof createServices> | undefined;
 
 beforeEach(async () => {
   organization = await createOrganization();
@@ -21,6 +22,11 @@ beforeEach(async () => {
       temperatureC: 20,
     },
   ]);
+});
+
+afterEach(() => {
+  teammateServices?.dispose();
+  teammateServices = undefined;
 });
 
 async function openContainer(options?: Parameters<typeof renderApp>[1]) {
@@ -40,30 +46,32 @@ async function listStoredCollections() {
   return (await client.get('/collections')).data.items;
 }
 
+/** Signs a teammate in on a second phone, and resolves once its real push socket is subscribed. */
+async function connectTeammatePhone() {
+  const { email } = await organization.addUser();
+  const phone = createPhone(organization, { hasRealPush: true });
+  const firstMessage = new Promise((resolve) => phone.push.onMessage(resolve));
+  teammateServices = createServices(phone);
+  await teammateServices.session.signIn({ email, password: organization.password });
+  expect(await firstMessage).toMatchObject({ type: 'subscribed' });
+  return phone;
+}
+
 test('acceptance check 4: Mark collected takes the container off Due and pushes to a teammate', async () => {
-  const teammate = await organization.addUser();
-  const teammatePhone = createPhone(organization, { hasRealPush: true });
-  const subscription = new Promise((resolve) => teammatePhone.push.onMessage(resolve));
-  const teammateServices = createServices(teammatePhone);
-  await teammateServices.session.signIn({ email: teammate.email, password: organization.password });
-  expect(await subscription).toMatchObject({ type: 'subscribed' });
-  const notification = new Promise((resolve) => teammatePhone.notifications.onShow(resolve));
+  const teammatePhone = await connectTeammatePhone();
   await renderApp(organization);
 
-  try {
-    await pressButton(/^Bin A/);
-    await markCollected();
+  await pressButton(/^Bin A/);
+  await markCollected();
 
-    expect(await notification).toMatchObject({
-      title: 'Bin A collected',
-      body: 'Collected by Cleo Collector',
-    });
-    expect(await screen.findByText('Collected')).toBeOnTheScreen();
-    await pressButton('Back');
-    expect(await screen.findByText('Nothing needs emptying right now.')).toBeOnTheScreen();
-  } finally {
-    teammateServices.dispose();
-  }
+  expect(await screen.findByText('Collected')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(await screen.findByText('Nothing needs emptying right now.')).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(teammatePhone.notifications.shownNotifications).toMatchObject([
+      { title: 'Bin A collected', body: 'Collected by Cleo Collector' },
+    ]),
+  );
 });
 
 test("acceptance check 5: a collection 5 minutes after a teammate's is refused with their name", async () => {

@@ -199,6 +199,15 @@ test('Next 25 loads the second leg of 60 due containers', async () => {
   expect(screen.getByText('10 more stops after these')).toBeOnTheScreen();
 });
 
+test('the full-screen map opens a stop', async () => {
+  await openRoute([BIN_A, BIN_B]);
+
+  await pressButton('Route map');
+  await pressButton('Bin B');
+
+  expect(await screen.findByRole('heading', { name: 'Bin B' })).toBeOnTheScreen();
+});
+
 test('the coordinates are shown when no navigation app is installed', async () => {
   const { phone } = await openRoute([BIN_A]);
   phone.launcher.installedSchemes = [];

@@ -15,6 +15,10 @@ export async function servePreview(): Promise<string> {
   });
   const server = express()
     .use(express.static(path.join(PREVIEW_DIRECTORY, 'dist')))
+    // The web export omits the density suffix from an image's URL, and markers exist in one density.
+    .get(/\/markers\/[^@]+\.png$/, (request, response) =>
+      response.redirect(request.path.replace('.png', '@3x.png')),
+    )
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   server.unref();

@@ -9,6 +9,7 @@ import { useTeams } from '../../hooks/useTeams';
 import { Button } from '../Button';
 import { Chip, ChipGroup } from '../Chip';
 import { IconButton } from '../IconButton';
+import { HEADER_FONT_SCALE } from '../ScreenLayout';
 import { SearchField } from '../SearchField';
 import { SegmentedControl } from '../SegmentedControl';
 import { DueFilterSheet } from './DueFilterSheet';
@@ -75,7 +76,12 @@ export function DueFilterBar() {
             autoFocus={isSearchRequested}
             style={styles.mainControl}
           />
-          <Button variant="plain" label={t('common.cancel')} onPress={closeSearch} />
+          <Button
+            variant="plain"
+            label={t('common.cancel')}
+            maxFontSizeMultiplier={HEADER_FONT_SCALE}
+            onPress={closeSearch}
+          />
         </View>
       ) : (
         <View style={styles.bar}>

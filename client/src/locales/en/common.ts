@@ -7,7 +7,6 @@ export const common = {
   confirm: 'Confirm',
   delete: 'Delete',
   discard: 'Discard',
-  done: 'Done',
   keepEditing: 'Keep editing',
   loading: 'Loading',
   openSettings: 'Open settings',

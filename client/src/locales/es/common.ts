@@ -9,7 +9,6 @@ export const common: typeof english = {
   confirm: 'Confirmar',
   delete: 'Eliminar',
   discard: 'Descartar',
-  done: 'Listo',
   keepEditing: 'Seguir editando',
   loading: 'Cargando',
   openSettings: 'Abrir ajustes',
