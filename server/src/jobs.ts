@@ -2,7 +2,7 @@ import { HEARTBEAT_INTERVAL_MS, HOUR_MS, MINUTE_MS, SECOND_MS } from '@fillway/c
 import { failInterruptedPlans } from './models/planModel';
 import { deleteExpiredSessions } from './models/sessionModel';
 import type { PeriodicJob, Task } from './scheduler';
-import { applyRetention } from './services/retentionService';
+import { applyRetention, expireUnknownDevices } from './services/retentionService';
 import { raiseSensorTimeoutAlerts } from './services/sensorTimeoutService';
 
 /** Run in order before the server listens. */
@@ -23,6 +23,7 @@ export const PERIODIC_JOBS: PeriodicJob[] = [
     run: ({ database, clock }) => deleteExpiredSessions(database, clock()),
   },
   { name: 'retention', intervalMs: HOUR_MS, run: applyRetention },
+  { name: 'unknown device expiry', intervalMs: HOUR_MS, run: expireUnknownDevices },
 ];
 
 /** Run in order after the last request, while the database is still open. */

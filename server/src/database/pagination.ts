@@ -1,3 +1,4 @@
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Page, PageQuery } from '@fillway/core';
 import { z } from 'zod';
 import { ValidationError } from '../errors';
@@ -12,6 +13,7 @@ interface PagedSelect<Row> {
   direction: 'ASC' | 'DESC';
 }
 
+const SCAN_PAGE_SIZE = 500;
 const keySchema = z.array(z.union([z.string(), z.number()]));
 
 function encodeCursor(key: unknown[]): string {
@@ -55,4 +57,15 @@ export function queryPage<Row>(
 
 export function mapPage<Row, Item>({ items, nextCursor }: Page<Row>, mapRow: (row: Row) => Item): Page<Item> {
   return { items: items.map((row) => mapRow(row)), nextCursor };
+}
+
+/** Yields the rows of each page, and lets other requests run between pages. */
+export async function* scanPages<Row>(listPage: (query: PageQuery) => Page<Row>): AsyncGenerator<Row[]> {
+  let cursor: string | undefined;
+  do {
+    const { items, nextCursor } = listPage({ cursor, limit: SCAN_PAGE_SIZE });
+    yield items;
+    cursor = nextCursor ?? undefined;
+    await yieldToEventLoop();
+  } while (cursor !== undefined);
 }

@@ -9,7 +9,7 @@ import {
 import { type Database, prepareStatement } from '../database/connection';
 import { queryPage } from '../database/pagination';
 
-export interface StoredAddress extends AddressItem {
+interface StoredAddress extends AddressItem {
   id: number;
 }
 

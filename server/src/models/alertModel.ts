@@ -25,7 +25,7 @@ function buildFeedSql({ role }: User): string {
     : '(SELECT alert_id AS id, at FROM alert_recipients WHERE user_id = @userId) AS feed';
 }
 
-/** `timeTable` decides which index orders the rows: the feed's, or the container's. */
+/** `timeTable` decides which index orders the rows: the feed's, or a filter's. */
 function buildAlertsSql(user: User, timeTable: 'feed' | 'alerts' = 'feed'): string {
   return `
     SELECT ${timeTable}.id, ${timeTable}.at, rule_id AS ruleId, rule_name AS ruleName, container_id AS containerId,
@@ -46,9 +46,15 @@ function toAlert(row: AlertRow): Alert {
 
 export function listAlerts(database: Database, user: User, query: AlertQuery): Page<Alert> {
   const { eventType, containerId } = query;
-  const sql = `${buildAlertsSql(user, containerId === undefined ? 'feed' : 'alerts')}
-    WHERE ${eventType === undefined ? 'TRUE' : 'event_type = @eventType'}
-      AND ${containerId === undefined ? 'TRUE' : 'container_id = @containerId'}`;
+  const conditions = [];
+  if (eventType !== undefined) conditions.push('event_type = @eventType');
+  // Each of these conditions selects an index of alerts, so that a rare match needs no scan of the feed.
+  if (containerId !== undefined) conditions.push('container_id = @containerId');
+  else if (eventType !== undefined) conditions.push('alerts.org_id = @orgId');
+  const sql =
+    conditions.length === 0
+      ? buildAlertsSql(user)
+      : `${buildAlertsSql(user, 'alerts')} WHERE ${conditions.join(' AND ')}`;
   const parameters = { ...toParameters(user), eventType, containerId };
   const page = queryPage<AlertRow>(
     database,

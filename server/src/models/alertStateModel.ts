@@ -6,7 +6,7 @@ import {
 } from '@fillway/core';
 import { prepareStatement, type Database } from '../database/connection';
 
-export interface TimedOutContainer extends Pick<Container, 'id' | 'label' | 'teamId'> {
+interface TimedOutContainer extends Pick<Container, 'id' | 'label' | 'teamId'> {
   lastReadingAt: string;
 }
 

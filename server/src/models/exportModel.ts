@@ -3,7 +3,7 @@ import { prepareStatement, type Database } from '../database/connection';
 import { queryPage } from '../database/pagination';
 import { CONTAINER_FILTER, type HistoryFilter } from './statisticsModel';
 
-export type HistoryExportName = Exclude<ExportName, 'containers'>;
+type HistoryExportName = Exclude<ExportName, 'containers'>;
 export type ExportRow = Record<string, unknown>;
 
 const CONTAINER_COLUMNS = `

@@ -1,4 +1,4 @@
-import { type IngestStatus, SECOND_MS } from '@fillway/core';
+import { type Container, type IngestStatus, SECOND_MS } from '@fillway/core';
 import { prepareStatement, type Database } from '../database/connection';
 
 const MAX_LISTED_COUNT = 100;
@@ -10,15 +10,12 @@ const MAX_UNUSABLE_RATIO = 0.5;
 const SENSOR_COLUMNS = `
   id AS containerId, label AS containerLabel, sensor_id AS sensorId,
   strftime('%Y-%m-%dT%H:%M:%fZ', last_message_at_ms / 1000.0, 'unixepoch') AS lastMessageAt`;
-const FROM_CONTAINERS = 'FROM containers WHERE org_id = @orgId AND removed_at IS NULL';
+// The unary plus selects a table scan, which is several times faster than visiting each row through an index.
+const FROM_CONTAINERS = 'FROM containers WHERE +org_id = @orgId AND removed_at IS NULL';
 
-// A device stops being unknown as soon as an import gives its id to a container.
 const SELECT_UNKNOWN_DEVICES = `
   SELECT device_id AS deviceId, message_count AS messageCount, last_message_at AS lastMessageAt
-  FROM unknown_devices
-  WHERE org_id = @orgId
-    AND NOT EXISTS (SELECT 1 ${FROM_CONTAINERS} AND sensor_id = device_id)
-    AND NOT EXISTS (SELECT 1 ${FROM_CONTAINERS} AND external_id IN (device_id, upper(device_id), lower(device_id)))`;
+  FROM unknown_devices WHERE org_id = @orgId`;
 
 const SELECT_UNCALIBRATED_SENSORS = `
   SELECT ${SENSOR_COLUMNS} ${FROM_CONTAINERS} AND needs_calibration AND empty_distance_mm IS NULL`;
@@ -55,6 +52,15 @@ export function recordUnknownDevice(database: Database, orgId: string, deviceId:
     INSERT INTO unknown_devices (org_id, device_id, message_count, last_message_at) VALUES (?, ?, 1, ?)
     ON CONFLICT DO UPDATE SET message_count = message_count + 1, last_message_at = excluded.last_message_at`;
   prepareStatement(database, sql).run(orgId, deviceId.slice(0, MAX_DEVICE_ID_LENGTH), now.toISOString());
+}
+
+/** Call it when a container gets these ids. */
+export function deleteUnknownDevices(
+  database: Database,
+  { orgId, externalId, sensorId }: Pick<Container, 'orgId' | 'externalId' | 'sensorId'>,
+): void {
+  const sql = 'DELETE FROM unknown_devices WHERE org_id = ? AND device_id IN (?, ?)';
+  prepareStatement(database, sql).run(orgId, externalId, sensorId);
 }
 
 /** A recent value is left as it is, which saves most transactions one page write. */

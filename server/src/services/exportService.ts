@@ -1,9 +1,9 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { tz } from '@date-fns/tz';
 import type { ExportName, Page, PageQuery, StatisticsQuery } from '@fillway/core';
 import { formatISO } from 'date-fns/formatISO';
 import Papa from 'papaparse';
 import type { AppContext } from '../context';
+import { scanPages } from '../database/pagination';
 import { listContainers } from '../models/containerModel';
 import { type ExportRow, listExportColumns, listExportRows } from '../models/exportModel';
 import { getOrganization } from '../models/organizationModel';
@@ -11,7 +11,6 @@ import { createHistoryFilter, type HistoryFilter } from '../models/statisticsMod
 import { listAllTeams } from '../models/teamModel';
 import { parsePeriod } from '../statistics/period';
 
-const PAGE_SIZE = 500;
 /** Papa Parse's default pattern misses a cell that has a line break. It escapes only strings, never numbers. */
 const FORMULA_PATTERN = /^[=+\-@\t\r]/;
 const TIME_COLUMN_PATTERN = /^at$|At$/;
@@ -78,13 +77,9 @@ async function* generateCsv({ columns, loadPage }: ExportSource, timeZone: strin
 
   // Excel reads a file as UTF-8 only when it starts with a byte order mark.
   yield `\uFEFF${formatLines([columns])}`;
-  let cursor: string | undefined;
-  do {
-    const page = loadPage({ cursor, limit: PAGE_SIZE });
-    yield formatLines(page.items.map((row) => columns.map((column) => formatCell(column, row[column]))));
-    cursor = page.nextCursor ?? undefined;
-    await yieldToEventLoop();
-  } while (cursor !== undefined);
+  for await (const rows of scanPages(loadPage)) {
+    yield formatLines(rows.map((row) => columns.map((column) => formatCell(column, row[column]))));
+  }
 }
 
 /** Validates `query` at once, and reads the rows as the caller consumes the text. */

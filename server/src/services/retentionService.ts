@@ -1,11 +1,17 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { DAY_MS } from '@fillway/core';
 import type { AppContext } from '../context';
+import { scanPages } from '../database/pagination';
 import { listContainerSummaries } from '../models/containerModel';
 import { listOrganizations } from '../models/organizationModel';
-import { deleteOldAlerts, deleteOldNotifications, deleteOldReadings } from '../models/retentionModel';
+import {
+  deleteOldAlerts,
+  deleteOldNotifications,
+  deleteOldReadings,
+  deleteOldUnknownDevices,
+} from '../models/retentionModel';
 
-const CONTAINER_PAGE_SIZE = 200;
+const UNKNOWN_DEVICE_RETENTION_MS = 7 * DAY_MS;
 
 async function deleteInBatches(deleteBatch: () => number, signal: AbortSignal): Promise<void> {
   do {
@@ -25,12 +31,18 @@ export async function applyRetention(
   await deleteInBatches(() => deleteOldNotifications(database, cutoff), signal);
   for (const { id: orgId } of listOrganizations(database)) {
     await deleteInBatches(() => deleteOldAlerts(database, orgId, cutoff), signal);
-    let cursor: string | undefined;
-    do {
-      const page = listContainerSummaries(database, orgId, { cursor, limit: CONTAINER_PAGE_SIZE });
-      const containerIds = page.items.map(({ id }) => id);
+    for await (const containers of scanPages((query) => listContainerSummaries(database, orgId, query))) {
+      const containerIds = containers.map(({ id }) => id);
       await deleteInBatches(() => deleteOldReadings(database, containerIds, cutoff), signal);
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor !== undefined);
+    }
   }
+}
+
+/** Without an expiry, one upload with wrong ids would stay in the ingest status permanently. */
+export async function expireUnknownDevices(
+  { database, clock }: AppContext,
+  signal: AbortSignal,
+): Promise<void> {
+  const cutoff = new Date(clock().getTime() - UNKNOWN_DEVICE_RETENTION_MS);
+  await deleteInBatches(() => deleteOldUnknownDevices(database, cutoff), signal);
 }

@@ -1,6 +1,7 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { Statistics, StatisticsQuery } from '@fillway/core';
 import type { AppContext } from '../context';
+import { scanPages } from '../database/pagination';
 import { getOrganization } from '../models/organizationModel';
 import {
   createHistoryFilter,
@@ -26,21 +27,24 @@ export async function computeStatistics(
   const accumulator = new StatisticsAccumulator(period, listLocalDays(period, timeZone), clock());
 
   let sliceStartMs = performance.now();
-  for (const container of listStatisticsContainers(database, filter)) {
-    if (performance.now() - sliceStartMs > TIME_SLICE_MS) {
-      await yieldToEventLoop();
-      if (isCancelled()) return null;
-      sliceStartMs = performance.now();
+  const pages = scanPages((pageQuery) => listStatisticsContainers(database, filter, pageQuery));
+  for await (const containers of pages) {
+    for (const container of containers) {
+      if (performance.now() - sliceStartMs > TIME_SLICE_MS) {
+        await yieldToEventLoop();
+        if (isCancelled()) return null;
+        sliceStartMs = performance.now();
+      }
+      const readings = listFillSamples(database, container, period);
+      const fromMs = Math.min(period.fromMs, readings.at(0)?.atMs ?? Infinity);
+      const collectionTimesMs = listCollectionTimesMs(database, container.id, { ...period, fromMs });
+      accumulator.addContainer(container, {
+        readings,
+        collectionTimesMs,
+        dueThresholdPct: container.dueThresholdPct,
+        sensorTimeoutHours,
+      });
     }
-    const readings = listFillSamples(database, container, period);
-    const fromMs = Math.min(period.fromMs, readings.at(0)?.atMs ?? Infinity);
-    const collectionTimesMs = listCollectionTimesMs(database, container.id, { ...period, fromMs });
-    accumulator.addContainer(container, {
-      readings,
-      collectionTimesMs,
-      dueThresholdPct: container.dueThresholdPct,
-      sensorTimeoutHours,
-    });
   }
   return { from: filter.from, to: filter.to, timeZone, ...accumulator.computeTotals() };
 }

@@ -1,11 +1,11 @@
-import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { createTeamLocator, type Team, type TeamInput } from '@fillway/core';
 import type { AppContext } from '../context';
 import { createId } from '../database/ids';
+import { scanPages } from '../database/pagination';
 import { runTransaction } from '../database/transaction';
 import { ConflictError } from '../errors';
 import { listRuleNamesByTeam } from '../models/alertRuleModel';
-import { listContainerSummaries, updateContainerTeam } from '../models/containerModel';
+import { type ContainerSummary, listContainerSummaries, updateContainerTeam } from '../models/containerModel';
 import {
   deleteTeam,
   findTeamByName,
@@ -16,34 +16,25 @@ import {
 } from '../models/teamModel';
 import { touchContainers } from './containerSyncService';
 
-const REASSIGNMENT_BATCH_SIZE = 1000;
-
 /** Reads the teams for each batch, because another request may change a zone between batches. */
-function reassignBatch(context: AppContext, orgId: string, cursor: string | undefined): string | undefined {
+function reassignBatch(context: AppContext, orgId: string, containers: ContainerSummary[]): void {
   const { database } = context;
   const locateTeamId = createTeamLocator(listAllTeams(database, orgId));
-  const { items, nextCursor } = listContainerSummaries(database, orgId, {
-    cursor,
-    limit: REASSIGNMENT_BATCH_SIZE,
-  });
   const changedIds: string[] = [];
-  for (const container of items) {
+  for (const container of containers) {
     const teamId = locateTeamId(container);
     if (teamId === container.teamId) continue;
     updateContainerTeam(database, orgId, container.id, teamId);
     changedIds.push(container.id);
   }
   touchContainers(context, orgId, changedIds);
-  return nextCursor ?? undefined;
 }
 
 /** Gives each container to the team whose zone contains it, in short transactions. */
 export async function reassignContainers(context: AppContext, orgId: string): Promise<void> {
-  let cursor: string | undefined;
-  do {
-    cursor = runTransaction(context, () => reassignBatch(context, orgId, cursor));
-    await yieldToEventLoop();
-  } while (cursor !== undefined);
+  const pages = scanPages((query) => listContainerSummaries(context.database, orgId, query));
+  for await (const containers of pages)
+    runTransaction(context, () => reassignBatch(context, orgId, containers));
 }
 
 function assertNameAvailable({ database }: AppContext, { id, orgId, name }: Team): void {

@@ -1,4 +1,6 @@
+import { DAY_MS } from '@fillway/core';
 import { expect, test } from 'vitest';
+import { expireUnknownDevices } from '../../src/services/retentionService';
 import { getTimeAt, startSensorScenario } from '../support/sensorScenario';
 
 async function getStatus({ supervisor }) {
@@ -27,8 +29,19 @@ test('lists an unknown device once with its message count', async () => {
 test('stops listing a device once a container has its id', async () => {
   const scenario = await startSensorScenario();
   await scenario.postReadings([{ sensorId: 'ff01', at: getTimeAt(0), fillPct: 5 }]);
-  scenario.server.addContainer({ sensorId: 'FF01' });
+  await scenario.platform.post('/ingest/containers').send({ items: [{ externalId: 'A', sensorId: 'FF01' }] });
   expect((await getStatus(scenario)).unknownDevices).toEqual([]);
+});
+
+test.each([
+  [7, 1],
+  [8, 0],
+])('after %i days without a message, unknownDeviceCount is %i', async (dayCount, expectedCount) => {
+  const scenario = await startSensorScenario();
+  await scenario.postReadings([{ sensorId: 'ff01', at: getTimeAt(0), fillPct: 5 }]);
+  scenario.server.advanceTime(dayCount * DAY_MS);
+  await expireUnknownDevices(scenario.server.context, new AbortController().signal);
+  expect((await getStatus(scenario)).unknownDeviceCount).toBe(expectedCount);
 });
 
 test('lists a distance sensor that has no calibration', async () => {

@@ -36,6 +36,7 @@ CREATE TABLE alerts (
 
 CREATE INDEX alerts_by_id ON alerts (org_id);
 CREATE INDEX alerts_by_time ON alerts (org_id, at);
+CREATE INDEX alerts_by_type ON alerts (org_id, event_type, at);
 CREATE INDEX alerts_by_container ON alerts (container_id, at);
 
 -- at repeats alerts.at so that one index orders a collector's feed.

@@ -1,5 +1,6 @@
 import type { AddressItem, InventoryImportResult } from '@fillway/core';
 import type { RequestContext } from '../../context';
+import { scanPages } from '../../database/pagination';
 import { runTransaction } from '../../database/transaction';
 import {
   deleteAddress,
@@ -10,7 +11,7 @@ import {
 } from '../../models/addressModel';
 import { type InventoryRecord, listActiveRecords, saveInventoryRecord } from '../../models/inventoryModel';
 import { issueUpdatedAt } from '../../services/containerSyncService';
-import { applyItems, type ImportJob, type ItemOutcome, scanPages } from './importJob';
+import { applyItems, type ImportJob, type ItemOutcome } from './importJob';
 import { applyWithRemoval, type RemovalTarget } from './removal';
 
 function getAddressKey({ address, lat, lng }: AddressItem): string {
@@ -53,9 +54,8 @@ export async function applyAddresses(job: ImportJob<AddressItem>): Promise<Inven
   if (query.dryRun) return result;
 
   // Also after an upload that changed nothing, which may be the retry of an interrupted one.
-  await scanPages(
-    (pageQuery) => listActiveRecords(database, orgId, pageQuery),
-    (records) => runTransaction(context, () => deriveAddresses(context, records)),
-  );
+  for await (const records of scanPages((pageQuery) => listActiveRecords(database, orgId, pageQuery))) {
+    runTransaction(context, () => deriveAddresses(context, records));
+  }
   return result;
 }

@@ -8,6 +8,7 @@ import {
 import type { RequestContext } from '../../context';
 import { createId } from '../../database/ids';
 import { findNearestAddress } from '../../models/addressModel';
+import { deleteUnknownDevices } from '../../models/ingestStatusModel';
 import {
   findInventoryRecord,
   type InventoryRecord,
@@ -93,6 +94,7 @@ function saveRecord(context: RequestContext, record: InventoryRecord, updatedAt:
     saveInventoryRecord(context.database, { ...previousHolder, sensorId: null }, updatedAt);
   }
   saveInventoryRecord(context.database, record, updatedAt);
+  deleteUnknownDevices(context.database, record);
 }
 
 function hasChanges(stored: InventoryRecord, record: InventoryRecord): boolean {

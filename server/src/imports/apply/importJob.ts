@@ -4,8 +4,6 @@ import {
   type ImportQuery,
   type InventoryImportResult,
   LIMITS,
-  type Page,
-  type PageQuery,
   type RowError,
 } from '@fillway/core';
 import type { RequestContext } from '../../context';
@@ -23,8 +21,6 @@ export interface ImportJob<Item> extends ParsedUpload<Item> {
 
 export type ItemOutcome = 'created' | 'updated' | 'unchanged';
 
-export const SCAN_PAGE_SIZE = 500;
-
 /** Yields the batches of `job`, and counts each as applied when the next one is requested. */
 export function* trackBatches<Item>({ batches, progress }: ImportJob<Item>): Generator<NumberedItem<Item>[]> {
   progress.phase = 'applying';
@@ -32,20 +28,6 @@ export function* trackBatches<Item>({ batches, progress }: ImportJob<Item>): Gen
     yield batch;
     progress.appliedCount += batch.length;
   }
-}
-
-/** Reads all stored rows a page at a time, and lets other requests run between pages. */
-export async function scanPages<Row>(
-  listPage: (query: PageQuery) => Page<Row>,
-  visitRows: (rows: Row[]) => void,
-): Promise<void> {
-  let cursor: string | undefined;
-  do {
-    const { items, nextCursor } = listPage({ cursor, limit: SCAN_PAGE_SIZE });
-    visitRows(items);
-    cursor = nextCursor ?? undefined;
-    await yieldToEventLoop();
-  } while (cursor !== undefined);
 }
 
 export function mergeRowErrors(parseErrors: RowError[], applyErrors: RowError[]): RowError[] {

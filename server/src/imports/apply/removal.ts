@@ -1,8 +1,11 @@
 import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import type { InventoryImportResult, Page, PageQuery } from '@fillway/core';
+import { scanPages } from '../../database/pagination';
 import { runTransaction } from '../../database/transaction';
 import { OptionRequiredError } from '../importErrors';
-import { type ImportJob, SCAN_PAGE_SIZE, scanPages } from './importJob';
+import type { ImportJob } from './importJob';
+
+const REMOVAL_BATCH_SIZE = 500;
 
 /** How `removeMissing` compares an upload with the stored rows, and removes those that it lacks. */
 export interface RemovalTarget<Item, Id> {
@@ -18,9 +21,9 @@ async function findMissingIds<Item, Id>(
   target: RemovalTarget<Item, Id>,
 ): Promise<{ missingIds: Id[]; storedCount: number }> {
   const idsByKey = new Map<string | undefined, Id>();
-  await scanPages(target.listStoredPage, (rows) => {
+  for await (const rows of scanPages(target.listStoredPage)) {
     for (const row of rows) idsByKey.set(target.getKey(row), row.id);
-  });
+  }
   const storedCount = idsByKey.size;
   for (const key of job.rejectedIds) idsByKey.delete(key);
   for (const batch of job.batches) {
@@ -63,8 +66,8 @@ export async function applyWithRemoval<Item, Id>(
 
   const result = { ...(await applyUpload()), removedCount, needsRemovalConfirmation: risk !== undefined };
   if (dryRun) return result;
-  for (let start = 0; start < removedCount; start += SCAN_PAGE_SIZE) {
-    runTransaction(job.context, () => target.removeRows(missingIds.slice(start, start + SCAN_PAGE_SIZE)));
+  for (let start = 0; start < removedCount; start += REMOVAL_BATCH_SIZE) {
+    runTransaction(job.context, () => target.removeRows(missingIds.slice(start, start + REMOVAL_BATCH_SIZE)));
     await yieldToEventLoop();
   }
   return result;
