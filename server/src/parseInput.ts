@@ -26,3 +26,8 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   const subject = value === undefined ? field : `${field} ${JSON.stringify(value)}`;
   throw new ValidationError(`Invalid ${subject}: ${message}`, { field, value });
 }
+
+/** Like parseInput, but a parameter with an empty value, as in `?cursor=`, is absent. */
+export function parseQuery<Schema extends z.ZodType>(schema: Schema, query: object): z.output<Schema> {
+  return parseInput(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')));
+}

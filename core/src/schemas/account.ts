@@ -24,7 +24,8 @@ export const userInputSchema = z.object({
   email: emailSchema,
   name: nameSchema,
   role: roleSchema,
-  teamIds: z.array(idSchema).min(1).max(LIMITS.pageSize),
+  /** An empty list means the default team. */
+  teamIds: z.array(idSchema).max(LIMITS.pageSize),
   password: passwordSchema,
 });
 

@@ -7,11 +7,22 @@ export const nameSchema = z.string().trim().min(1).max(100);
 /** A time in a response: always UTC with milliseconds, so two of them compare correctly as strings. */
 export const timestampSchema = z.iso.datetime();
 
+/** ISO 8601 allows what zod refuses: Java omits zero seconds, and strftime writes an offset as +0100. */
+function normalizeIsoTime(text: string): string {
+  return text.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00').replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** A time in a request: any ISO 8601 offset, normalised to the response format. */
-export const timestampInputSchema = z.iso
-  .datetime({ offset: true })
+export const timestampInputSchema = z
+  .string()
+  .meta({ format: 'date-time' })
+  .transform(normalizeIsoTime)
+  .pipe(z.iso.datetime({ offset: true }))
   .transform((text) => new Date(text).toISOString())
   .pipe(timestampSchema);
+
+/** A number in a query or form. Unlike z.coerce.number(), it does not read blank text as 0. */
+export const numberTextSchema = z.string().trim().min(1).transform(Number);
 
 export const latitudeSchema = z.number().min(-90).max(90);
 export const longitudeSchema = z.number().min(-180).max(180);

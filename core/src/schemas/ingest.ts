@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema, nameSchema, positionSchema, streamSchema } from './common';
+import { idSchema, nameSchema, numberTextSchema, positionSchema, streamSchema } from './common';
 import { dueThresholdSchema } from './container';
 import { timeZoneSchema, zonePolygonSchema } from './organization';
 
@@ -177,10 +177,9 @@ export const importProgressSchema = z.object({
 });
 export type ImportProgress = z.infer<typeof importProgressSchema>;
 
-const coordinateTextSchema = z.string().trim().min(1).transform(Number);
 export const reverseGeocodeQuerySchema = z.object({
-  lat: coordinateTextSchema.pipe(positionSchema.shape.lat),
-  lng: coordinateTextSchema.pipe(positionSchema.shape.lng),
+  lat: numberTextSchema.pipe(positionSchema.shape.lat),
+  lng: numberTextSchema.pipe(positionSchema.shape.lng),
 });
 
 export const reverseGeocodeResultSchema = z.object({ address: z.string().nullable() });

@@ -9,11 +9,11 @@ import {
   markAllAlertsRead,
 } from '../models/alertModel';
 import { getContainerSummary } from '../models/containerModel';
-import { parseInput } from '../parseInput';
+import { parseQuery } from '../parseInput';
 
 export function getAlerts(request: Request, response: Response<AlertPage>): void {
   const { database, user } = getUserContext(request);
-  const query = parseInput(alertQuerySchema, request.query);
+  const query = parseQuery(alertQuerySchema, request.query);
   if (query.containerId !== undefined) getContainerSummary(database, user.orgId, query.containerId);
   const page = listAlerts(database, user, query);
   response.json({ ...page, unreadCount: countUnreadAlerts(database, user) });

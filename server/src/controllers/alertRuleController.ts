@@ -2,12 +2,12 @@ import { alertRuleChangesSchema, alertRuleInputSchema, pageQuerySchema } from '@
 import type { Request, Response } from 'express';
 import { createId } from '../database/ids';
 import { getAlertRule, listAlertRules } from '../models/alertRuleModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { removeAlertRule, storeAlertRule } from '../services/alertRuleService';
 
 export function getAlertRules(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listAlertRules(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listAlertRules(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export function postAlertRule(request: Request, response: Response): void {

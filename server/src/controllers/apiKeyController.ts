@@ -1,11 +1,11 @@
 import { apiKeyInputSchema, pageQuerySchema } from '@fillway/core';
 import type { Request, Response } from 'express';
 import { createApiKey, listApiKeys, revokeApiKey } from '../models/apiKeyModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 
 export function getApiKeys(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listApiKeys(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listApiKeys(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export function postApiKey(request: Request, response: Response): void {

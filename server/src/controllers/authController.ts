@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import { getUserContext } from '../context';
 import { NotFoundError, UnauthorizedError } from '../errors';
 import { findSsoConfig } from '../models/ssoModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { endSession, findUserByCredentials, startSession } from '../services/sessionService';
 import { getEmailDomain, signInWithIdToken } from '../services/ssoService';
 import { changeOwnPassword } from '../services/userService';
@@ -16,7 +16,7 @@ export async function postLogin(request: Request, response: Response): Promise<v
 }
 
 export function getSsoConfig(request: Request, response: Response): void {
-  const emailDomain = getEmailDomain(parseInput(ssoConfigQuerySchema, request.query).email);
+  const emailDomain = getEmailDomain(parseQuery(ssoConfigQuerySchema, request.query).email);
   const config = findSsoConfig(request.app.locals.context.database, emailDomain);
   if (config === undefined) throw new NotFoundError('Single sign-on for', emailDomain);
   response.json({ issuer: config.issuer, clientId: config.clientId });

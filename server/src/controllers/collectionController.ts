@@ -8,12 +8,12 @@ import type { Request, Response } from 'express';
 import { getUserContext } from '../context';
 import { findCollection, listCollections } from '../models/collectionModel';
 import { getContainerSummary } from '../models/containerModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { createCollection, undoCollection } from '../services/collectionService';
 
 export function getCollections(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  const query = parseInput(visitQuerySchema, request.query);
+  const query = parseQuery(visitQuerySchema, request.query);
   if (query.containerId !== undefined) getContainerSummary(database, orgId, query.containerId);
   response.json(listCollections(database, orgId, query));
 }

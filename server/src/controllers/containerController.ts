@@ -8,13 +8,13 @@ import type { Request, Response } from 'express';
 import type { RequestContext } from '../context';
 import { runTransaction } from '../database/transaction';
 import { getContainer, overrideDueThreshold } from '../models/containerModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { applyStoredReadings } from '../services/collectionService';
 import { serializeContainerPage, touchContainers } from '../services/containerSyncService';
 
 export function getContainers(request: Request, response: Response): void {
   const { context } = request;
-  const query = parseInput(containerQuerySchema, request.query);
+  const query = parseQuery(containerQuerySchema, request.query);
   response.type('json').send(serializeContainerPage(context, context.orgId, query));
 }
 

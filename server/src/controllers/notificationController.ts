@@ -3,7 +3,7 @@ import type { Request, Response } from 'express';
 import { getUserContext } from '../context';
 import { getLastNotificationId, listNotifications } from '../models/notificationModel';
 import { upsertDevice } from '../models/sessionModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 
 export function postDevice(request: Request, response: Response): void {
   const { database, sessionId } = getUserContext(request);
@@ -14,7 +14,7 @@ export function postDevice(request: Request, response: Response): void {
 
 export function getNotifications(request: Request, response: Response): void {
   const { database, user } = getUserContext(request);
-  const query = parseInput(notificationQuerySchema, request.query);
+  const query = parseQuery(notificationQuerySchema, request.query);
   response.json({
     ...listNotifications(database, user.id, query.afterId, query),
     lastId: getLastNotificationId(database),

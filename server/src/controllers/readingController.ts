@@ -3,12 +3,12 @@ import type { Request, Response } from 'express';
 import { getContainerSummary } from '../models/containerModel';
 import { loadIngestStatus } from '../models/ingestStatusModel';
 import { listReadings } from '../models/readingModel';
-import { parseInput } from '../parseInput';
+import { parseQuery } from '../parseInput';
 
 export function getReadings(request: Request<{ id: string }>, response: Response): void {
   const { database, orgId } = request.context;
   const container = getContainerSummary(database, orgId, request.params.id);
-  response.json(listReadings(database, container.id, parseInput(readingQuerySchema, request.query)));
+  response.json(listReadings(database, container.id, parseQuery(readingQuerySchema, request.query)));
 }
 
 export function getIngestStatus(request: Request, response: Response): void {

@@ -1,29 +1,40 @@
-import { reportInputSchema, reportQuerySchema, reportReviewSchema } from '@fillway/core';
+import {
+  numberTextSchema,
+  type ReportInput,
+  reportInputSchema,
+  reportQuerySchema,
+  reportReviewSchema,
+} from '@fillway/core';
 import type { Request, Response } from 'express';
 import { z } from 'zod';
 import { getUserContext } from '../context';
 import { ConflictError } from '../errors';
 import { getContainerSummary } from '../models/containerModel';
 import { findReport, getReportPhoto, getVisibleReport, listVisibleReports } from '../models/reportModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { sanitizePhoto } from '../services/photoService';
 import { createReport, reviewReport } from '../services/reportService';
 
-const numberTextSchema = z
-  .string()
-  .trim()
-  .transform((text) => (text === '' ? null : Number(text)));
+/** What FormData sends for a field that has no value. */
+const ABSENT_FORM_VALUES: unknown[] = ['', 'null', 'undefined'];
 
 /** Converts the multipart text fields to the types of reportInputSchema. */
 const reportFormSchema = z.looseObject({
+  // Multipart encoders send each line break as CRLF, which would count twice towards the length limit.
+  description: z.string().transform((text) => text.replaceAll('\r\n', '\n')),
   newLat: numberTextSchema.optional(),
   newLng: numberTextSchema.optional(),
   isDistanceConfirmed: z.stringbool().optional(),
 });
 
+function parseReportForm(body: object = {}): ReportInput {
+  const fields = Object.entries(body).filter(([, value]) => !ABSENT_FORM_VALUES.includes(value));
+  return parseInput(reportInputSchema, parseInput(reportFormSchema, Object.fromEntries(fields)));
+}
+
 export function getReports(request: Request, response: Response): void {
   const { database, orgId, user } = getUserContext(request);
-  const query = parseInput(reportQuerySchema, request.query);
+  const query = parseQuery(reportQuerySchema, request.query);
   if (query.containerId !== undefined) getContainerSummary(database, orgId, query.containerId);
   response.json(listVisibleReports(database, user, query));
 }
@@ -41,7 +52,7 @@ export function getPhoto(request: Request<{ id: string; index: string }>, respon
 
 export async function postReport(request: Request, response: Response): Promise<void> {
   const context = getUserContext(request);
-  const input = parseInput(reportInputSchema, parseInput(reportFormSchema, request.body));
+  const input = parseReportForm(request.body);
   const uploads = Array.isArray(request.files) ? request.files : [];
   const photos = await Promise.all(uploads.map(({ buffer }, index) => sanitizePhoto(buffer, index)));
 

@@ -5,12 +5,12 @@ import { getUserContext, type UserContext } from '../context';
 import { runTransaction } from '../database/transaction';
 import { getContainerSummary } from '../models/containerModel';
 import { findSkip, insertSkip, listSkips } from '../models/skipModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { touchContainers } from '../services/containerSyncService';
 
 export function getSkips(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  const query = parseInput(visitQuerySchema, request.query);
+  const query = parseQuery(visitQuerySchema, request.query);
   if (query.containerId !== undefined) getContainerSummary(database, orgId, query.containerId);
   response.json(listSkips(database, orgId, query));
 }

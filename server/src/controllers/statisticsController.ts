@@ -2,12 +2,12 @@ import { pipeline } from 'node:stream/promises';
 import { type ExportName, type StatisticsQuery, statisticsQuerySchema } from '@fillway/core';
 import type { Request, RequestHandler, Response } from 'express';
 import { getTeam } from '../models/teamModel';
-import { parseInput } from '../parseInput';
+import { parseQuery } from '../parseInput';
 import { createCsvExport } from '../services/exportService';
 import { computeStatistics } from '../services/statisticsService';
 
-function parseQuery({ context, query }: Request): StatisticsQuery {
-  const statisticsQuery = parseInput(statisticsQuerySchema, query);
+function parseStatisticsQuery({ context, query }: Request): StatisticsQuery {
+  const statisticsQuery = parseQuery(statisticsQuerySchema, query);
   if (statisticsQuery.teamId !== undefined) getTeam(context.database, context.orgId, statisticsQuery.teamId);
   return statisticsQuery;
 }
@@ -17,7 +17,7 @@ export async function getStatistics(request: Request, response: Response): Promi
   const statistics = await computeStatistics(
     context,
     context.orgId,
-    parseQuery(request),
+    parseStatisticsQuery(request),
     () => response.destroyed,
   );
   if (statistics !== null) response.json(statistics);
@@ -25,7 +25,7 @@ export async function getStatistics(request: Request, response: Response): Promi
 
 export function createExportHandler(name: ExportName): RequestHandler {
   return async (request, response) => {
-    const csv = createCsvExport(request.context, request.context.orgId, name, parseQuery(request));
+    const csv = createCsvExport(request.context, request.context.orgId, name, parseStatisticsQuery(request));
     await pipeline(csv, response.attachment(`fillway-${name}.csv`));
   };
 }

@@ -1,12 +1,12 @@
 import { pageQuerySchema, teamChangesSchema, teamInputSchema } from '@fillway/core';
 import type { Request, Response } from 'express';
 import { listTeams } from '../models/teamModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { changeTeam, createTeam, removeTeam } from '../services/teamService';
 
 export function getTeams(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listTeams(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listTeams(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export async function postTeam({ context, body }: Request, response: Response): Promise<void> {

@@ -2,13 +2,13 @@ import { pageQuerySchema, userChangesSchema, userInputSchema } from '@fillway/co
 import type { Request, Response } from 'express';
 import { getUserContext } from '../context';
 import { listUsers } from '../models/userModel';
-import { parseInput } from '../parseInput';
+import { parseInput, parseQuery } from '../parseInput';
 import { hashPassword } from '../services/passwordService';
 import { changeUser, createUser } from '../services/userService';
 
 export function getUsers(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listUsers(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listUsers(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export async function postUser(request: Request, response: Response): Promise<void> {

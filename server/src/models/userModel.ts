@@ -2,6 +2,7 @@ import type { Page, PageQuery, Role, User } from '@fillway/core';
 import { prepareStatement, type Database } from '../database/connection';
 import { mapPage, queryPage } from '../database/pagination';
 import { NotFoundError } from '../errors';
+import { getDefaultTeamId } from './teamModel';
 
 interface UserRow extends Omit<User, 'teamIds' | 'isDisabled'> {
   teamIdsJson: string;
@@ -70,7 +71,8 @@ export function listUserIdsByTeams(database: Database, orgId: string, teamIds: s
 
 function replaceMemberships(database: Database, user: User): void {
   prepareStatement(database, 'DELETE FROM team_members WHERE user_id = ?').run(user.id);
-  for (const teamId of new Set(user.teamIds)) {
+  const teamIds = user.teamIds.length > 0 ? user.teamIds : [getDefaultTeamId(database, user.orgId)];
+  for (const teamId of new Set(teamIds)) {
     prepareStatement(database, 'INSERT INTO team_members (team_id, user_id) VALUES (?, ?)').run(
       teamId,
       user.id,

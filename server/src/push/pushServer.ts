@@ -8,6 +8,7 @@ import {
 import { WebSocketServer, type RawData, type WebSocket } from 'ws';
 import type { AppContext } from '../context';
 import { findSession } from '../services/sessionService';
+import { declineUpgrade } from './declineUpgrade';
 
 const SUBSCRIBE_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_MESSAGE_BYTES = 4096;
@@ -38,6 +39,8 @@ function handleFirstMessage(context: AppContext, socket: WebSocket, data: RawDat
 export function attachPushServer(context: AppContext, httpServer: Server): WebSocketServer {
   const pushServer = new WebSocketServer({ noServer: true, path: '/push', maxPayload: MAX_MESSAGE_BYTES });
   httpServer.on('upgrade', (request, connection, head) => {
+    if (request.headers.upgrade?.toLowerCase() !== 'websocket')
+      return declineUpgrade(httpServer, request, connection, head);
     pushServer.handleUpgrade(request, connection, head, (socket) => {
       const subscribeTimer = setTimeout(() => rejectSocket(socket), SUBSCRIBE_TIMEOUT_MS);
       socket.on('error', (error) => context.logger.debug({ err: error }, 'Push socket failed'));

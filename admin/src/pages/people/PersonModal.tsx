@@ -62,7 +62,7 @@ export function PersonModal({ user, teams, onClose }: PersonModalProps) {
         control={control}
         name="teamIds"
         label="Teams"
-        hint="They get the alerts of these teams’ zones."
+        hint="They get the alerts of these teams’ zones. With none, they join the default team."
         options={listEntityOptions(teams)}
         isMulti
       />
