@@ -17,5 +17,6 @@ export function parseChirpStackEvent(body: unknown, now: Date): SensorMessage[] 
 
   const hasBatteryLevel =
     event.batteryLevel !== undefined && !event.batteryLevelUnavailable && !event.externalPowerSource;
-  return hasBatteryLevel ? [{ ...envelope, batteryPct: event.batteryLevel }] : [];
+  // A status event precedes the `up` event of its uplink with an equal time, which would make that one a duplicate.
+  return hasBatteryLevel ? [{ ...envelope, atMs: envelope.atMs - 1, batteryPct: event.batteryLevel }] : [];
 }

@@ -42,7 +42,7 @@ const FIELDS_BY_SENSOR_MODEL: Record<string, Record<string, FieldReader>> = {
     temperature: readTemperature,
   },
   'Dragino LDDS75': { Distance: readMillimeters, Bat: readVolts, TempC_DS18B20: readTemperature },
-  'Dragino DDS75-LB': { distance: readMillimeters, Bat: readVolts },
+  'Dragino DDS75-LB': { distance: readMillimeters, Bat: readVolts, TempC_DS18B20: readTemperature },
   'Dragino DDS75-LB, three-sample decoder': { distance1: readMillimeters, battery: readVolts },
   'Dingtek DF702': {
     level: readMillimeters,

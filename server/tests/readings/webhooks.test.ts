@@ -33,6 +33,11 @@ describe('decoded payloads', () => {
     ],
     ['Dragino DDS75-LB', { distance: 450, Bat: 3.6 }, { batteryPct: 100 }],
     [
+      'Dragino DDS75-LB with a probe',
+      { distance: 450, Bat: 3.6, TempC_DS18B20: '12.50' },
+      { temperatureC: 12.5 },
+    ],
+    [
       'Dragino DDS75-LB with three samples',
       { distance1: 450, distance2: 452, distance3: 449, battery: 3 },
       { batteryPct: 33 },
@@ -137,6 +142,17 @@ describe('ChirpStack', () => {
       .send(buildChirpStackEvent(status))
       .expect(200);
     expect(await scenario.getContainer()).toMatchObject({ batteryPct: expectedBatteryPct });
+  });
+
+  test('stores an uplink that has the time of its status event', async () => {
+    const scenario = await startSensorScenario(SENSOR);
+    await scenario.platform
+      .post('/ingest/chirpstack?event=status')
+      .send(buildChirpStackEvent({ batteryLevel: 90 }));
+    await scenario.platform
+      .post('/ingest/chirpstack?event=up')
+      .send(buildChirpStackEvent({ object: { distance: 700 } }));
+    expect(await scenario.getContainer()).toMatchObject({ fillPct: 50 });
   });
 
   test('answers 200 for an unknown device', async () => {
