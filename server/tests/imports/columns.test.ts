@@ -185,6 +185,7 @@ describe('epsg', () => {
       '583000,4507000',
       'not a coordinate system that Fillway can convert',
     ],
+    ['a definition that is 300 m off', 31253, '3000,341000', 'that Fillway can convert accurately'],
     ['degrees', 29902, '-6.26,53.35', 'omit it for WGS 84 degrees'],
     ['coordinates of another grid', 29902, '3477000,5553000', 'outside the area of EPSG:29902'],
   ])('refuses %s', async (_title, epsg, row, expectedText) => {
