@@ -25,7 +25,7 @@ export interface AlertHistory {
   hasAlert(containerId: string, ruleId: string, fromMs: number, toMs: number): boolean;
 }
 
-export interface RuleInput {
+interface RuleInput {
   rule: Pick<AlertRule, 'id' | 'eventType' | 'threshold'>;
   container: Pick<Container, 'id' | 'dueThresholdPct'>;
   state: AlertState | null;
@@ -33,7 +33,7 @@ export interface RuleInput {
   history: AlertHistory;
 }
 
-export interface RuleOutcome {
+interface RuleOutcome {
   /** The same object as the input state when nothing changed. */
   state: AlertState | null;
   alert: { value: number | null } | null;

@@ -24,7 +24,7 @@ interface AlertEvent {
   eventType: EventType;
 }
 
-export interface PushSelection<Event> {
+interface PushSelection<Event> {
   separateAlerts: Event[];
   /** The number of alerts that one summary push stands for; 0 when there is no summary. */
   summarizedCount: number;

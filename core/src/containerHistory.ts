@@ -15,7 +15,7 @@ export interface ContainerHistory {
   sensorTimeoutHours: number;
 }
 
-export interface Pickup {
+interface Pickup {
   atMs: number;
   /** Null when the sensor had not reported since the previous collection or within sensorTimeoutHours. */
   fillPct: number | null;

@@ -4,7 +4,7 @@ import type { Collection } from './schemas/collection';
 import type { Position } from './schemas/common';
 import { computeElapsedMs, MINUTE_MS } from './time';
 
-export const DUPLICATE_WINDOW_MS = 15 * MINUTE_MS;
+const DUPLICATE_WINDOW_MS = 15 * MINUTE_MS;
 export const UNDO_WINDOW_MS = 15 * MINUTE_MS;
 export const ARRIVAL_RADIUS_METERS = 30;
 export const RELOCATION_LIMIT_METERS = 2000;

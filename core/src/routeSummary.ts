@@ -1,6 +1,6 @@
 import type { PlanStop } from './schemas/plan';
 
-export interface RouteSummary {
+interface RouteSummary {
   containerCount: number;
   /** Containers that were collected or skipped. */
   finishedCount: number;

@@ -14,8 +14,22 @@ test.each([
   expect(computeFillPct(distanceMm, CALIBRATION)).toBe(expectedFillPct);
 });
 
+test.each([
+  [1, 40],
+  [0, null],
+])(
+  'without calibration, a fillPct of 40 beside a distance of %i mm gives %s',
+  (distanceMm, expectedFillPct) => {
+    const message = { rowNumber: 1, atMs: 0, fillPct: 40, distanceMm };
+
+    expect(createMeasurement(message, { emptyDistanceMm: null, fullDistanceMm: null }).fillPct).toBe(
+      expectedFillPct,
+    );
+  },
+);
+
 test('a missing fullDistanceMm is 0', () => {
-  expect(computeFillPct(300, { emptyDistanceMm: 1200, fullDistanceMm: null })).toBe(75);
+  expect(computeFillPct(25, { emptyDistanceMm: 100, fullDistanceMm: null })).toBe(75);
 });
 
 test.each([

@@ -15,6 +15,10 @@ test('measures each step from the previous stop, not from the start', () => {
   expect(orderOffsets([-150, 300, 100])).toEqual([100, 300, -150]);
 });
 
+test('selects every stop by distance, also one that follows the nearest in the input', () => {
+  expect(orderOffsets([100, 900, 200])).toEqual([100, 200, 900]);
+});
+
 test('stops after maxCount stops', () => {
   expect(orderOffsets([-150, 300, 100], 2)).toEqual([100, 300]);
 });

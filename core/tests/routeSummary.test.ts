@@ -24,3 +24,7 @@ test('counts skipped containers as finished and ignores disposal visits', () => 
 test('a route with no containers is complete', () => {
   expect(summarizeRoute({ stops: [] }).progressPct).toBe(100);
 });
+
+test('a route with no stops has no load', () => {
+  expect(summarizeRoute({ stops: [] }).peakLoadL).toBe(0);
+});

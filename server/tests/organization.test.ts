@@ -1,5 +1,7 @@
 import { describe, expect, test } from 'vitest';
+import { createOrganization } from '../src/services/organizationService';
 import { buildZone, listItems } from './support/fieldWork';
+import { TEST_PASSWORD } from './support/seed';
 import { createClient, startTestServer } from './support/testServer';
 
 async function startSupervisorSession() {
@@ -8,6 +10,20 @@ async function startSupervisorSession() {
 }
 
 describe('organisation settings', () => {
+  test('start with a sensor timeout of 6 hours', async () => {
+    const server = await startTestServer();
+    const supervisor = await createOrganization(server.context, {
+      name: 'Riverton',
+      timeZone: 'UTC',
+      email: 'ana@riverton.example',
+      userName: 'Ana',
+      password: TEST_PASSWORD,
+    });
+    const client = await server.signIn(supervisor);
+
+    expect((await client.get('/organization')).body.sensorTimeoutHours).toBe(6);
+  });
+
   test('keep the fields that a change omits', async () => {
     const { server, client } = await startSupervisorSession();
 

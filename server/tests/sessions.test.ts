@@ -214,6 +214,19 @@ describe('the sign-in rate limit', () => {
     await postLogin(server).set('X-Forwarded-For', '192.0.2.2').expect(200);
   });
 
+  test('refuses an account at every address after 100 failures', async () => {
+    const server = await startTestServer();
+    for (let index = 1; index <= 10; index += 1) await exhaustAttempts(server, `192.0.2.${index}`);
+
+    await postLogin(server).set('X-Forwarded-For', '192.0.2.11').expect(429);
+  });
+
+  test('allows one address 1,000 failures', async () => {
+    const server = await startTestServer();
+
+    await server.anonymous.post('/auth/sso').send({}).expect('X-RateLimit-Limit', '1000');
+  });
+
   test("ignores an address that the client put before the proxy's entry", async () => {
     const server = await startTestServer();
     await exhaustAttempts(server);

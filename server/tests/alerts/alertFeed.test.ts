@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { startSensorScenario } from '../support/sensorScenario';
+import { getTimeAt, startSensorScenario } from '../support/sensorScenario';
 
 /** An overflow alert for collectors, then a tilt alert for supervisors. */
 async function startWithAlerts() {
@@ -79,4 +79,19 @@ test('keeps the alerts of a deleted rule', async () => {
   const scenario = await startWithAlerts();
   await scenario.supervisor.delete(`/alert-rules/${scenario.overflowRule.id}`).expect(204);
   expect(await scenario.listAlerts()).toHaveLength(2);
+});
+
+test('the unread count stops at 100', async () => {
+  const scenario = await startSensorScenario();
+  await scenario.addRule('overflow');
+  const containers = Array.from({ length: 101 }, () => scenario.server.addContainer());
+  await scenario.postReadings(
+    containers.map(({ externalId }) => ({ externalId, at: getTimeAt(0), fillPct: 100 })),
+  );
+  expect((await scenario.supervisor.get('/alerts')).body.unreadCount).toBe(100);
+});
+
+test('a filter by event type shows a collector no alert that is addressed to others', async () => {
+  const { collector } = await startWithAlerts();
+  expect((await collector.get('/alerts?eventType=tilt')).body.items).toEqual([]);
 });

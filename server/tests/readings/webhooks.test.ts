@@ -96,6 +96,13 @@ describe('decoded payloads', () => {
 });
 
 describe('The Things Stack', () => {
+  test('identifies a device by device_id when it has no dev_eui', async () => {
+    const scenario = await startSensorScenario({ ...SENSOR, sensorId: 'bin-a' });
+    const uplink = { ...buildUplink({ distance: 700 }), end_device_ids: { device_id: 'bin-a' } };
+    await scenario.platform.post('/ingest/things-stack').send(uplink);
+    expect(await scenario.getContainer()).toMatchObject({ fillPct: 50 });
+  });
+
   test('answers 200 to a join event', async () => {
     const { platform } = await startSensorScenario(SENSOR);
     const response = await platform

@@ -42,6 +42,24 @@ test.each([
   expect(await getStatistics(await startWithTwoCollections())).toMatchObject({ [name]: expectedValue });
 });
 
+test.each([
+  [49, 1],
+  [50, 0],
+])('a collection at a fillPct of %i counts as %i early collections', async (fillPct, expectedCount) => {
+  const scenario = await startSensorScenario();
+  await scenario.reportAt(0, { fillPct });
+  await scenario.collectAt(10);
+  expect((await getStatistics(scenario)).earlyCollectionCount).toBe(expectedCount);
+});
+
+test.each([
+  ['2026-01-07', 200],
+  ['2026-01-08', 422],
+])('with a limit of 3,660 days, the period from 2016-01-01 to %s gets %i', async (to, expectedStatus) => {
+  const { supervisor } = await startSensorScenario();
+  await supervisor.get('/statistics').query({ from: '2016-01-01', to }).expect(expectedStatus);
+});
+
 test('ignores an undone collection', async () => {
   const scenario = await startWithTwoCollections();
   await scenario.supervisor
