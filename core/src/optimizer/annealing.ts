@@ -1,14 +1,16 @@
+import { constructRoutes } from './construction';
 import { createRecreateStep } from './recreate';
 import type { RouteSnapshot } from './routeGraph';
 import { createRuinStep } from './ruin';
 import type { SearchState } from './searchState';
 import { compareUnassignedStops } from './solution';
+import { sortByPriority } from './streamProblem';
 import { createTripMoveStep } from './tripMove';
 
-// Temperatures are multiples of `spacingSeconds`, so one schedule serves every scale.
-const START_TEMPERATURE = 1.3;
-const END_TEMPERATURE = 0.06;
-const TRIP_MOVE_PROBABILITY = 0.01;
+// Temperatures are multiples of the problem's own driving times, so one schedule serves every scale.
+const START_TEMPERATURE_RATIO = 0.8;
+const END_TEMPERATURE_RATIO = 0.06;
+const TRIP_MOVE_PROBABILITY = 0.02;
 const UNASSIGNED_RETRY_PROBABILITY = 0.1;
 const MAX_RETRIED_STOP_COUNT = 3;
 
@@ -19,19 +21,18 @@ export interface Annealing {
   runIterations: (iterationCount: number, progressRatio: number) => void;
 }
 
-/** Builds the first routes by greedy insertion, and returns the search that improves them. */
+/** Builds the first routes and returns the search that improves them. */
 export function startAnnealing(state: SearchState): Annealing {
   const { problem, graph, neighbors, pendingStops } = state;
   const { changedTrips, getAddedSeconds, commitChanges, rollBackChanges } = state.editor;
   const { drawRatio, drawIndex } = state.random;
   const moveTrip = createTripMoveStep(state);
   const removeStrings = createRuinStep(state);
-  const { insertWithinThreshold, insertByPriority } = createRecreateStep(state);
+  const recreateStep = createRecreateStep(state);
+  const { insertWithinThreshold, insertByPriority } = recreateStep;
 
-  for (const stop of problem.stops.keys()) pendingStops.add(stop);
   /** Highest priority first. */
-  let unassignedStops = insertByPriority();
-  commitChanges();
+  let unassignedStops = constructRoutes(state, recreateStep);
   const bestRoutes = { nextNodes: graph.nextNodes.slice(), siteIndices: graph.siteIndices.slice() };
   let secondsAboveBest = 0;
 
@@ -70,10 +71,8 @@ export function startAnnealing(state: SearchState): Annealing {
   function replaceUnassignedStops(retriedStops: number[], rejectedStops: number[]): void {
     const isUnchanged = retriedStops.every((stop) => rejectedStops.includes(stop));
     if (isUnchanged) return;
-    unassignedStops = unassignedStops
-      .filter((stop) => !retriedStops.includes(stop))
-      .concat(rejectedStops)
-      .sort((first, second) => problem.stops[second].priority - problem.stops[first].priority);
+    const otherStops = unassignedStops.filter((stop) => !retriedStops.includes(stop));
+    unassignedStops = sortByPriority(problem, [...otherStops, ...rejectedStops]);
   }
 
   /** Lets unassigned stops compete with the removed ones. Priority decides; duration breaks a tie. */
@@ -95,8 +94,8 @@ export function startAnnealing(state: SearchState): Annealing {
     // Drawing the Metropolis threshold first lets the recreate step abandon a rejected candidate early.
     const thresholdSeconds = Math.floor(temperatureSeconds * Math.log(1 / (1 - drawRatio())));
     pendingStops.clear();
-    if (drawRatio() < TRIP_MOVE_PROBABILITY) moveTrip();
     removeStrings();
+    if (drawRatio() < TRIP_MOVE_PROBABILITY) moveTrip();
     if (unassignedStops.length > 0 && drawRatio() < UNASSIGNED_RETRY_PROBABILITY) {
       reinsertWithUnassignedStops(thresholdSeconds);
     } else {
@@ -105,10 +104,10 @@ export function startAnnealing(state: SearchState): Annealing {
   }
 
   function runIterations(iterationCount: number, progressRatio: number): void {
-    const temperature = START_TEMPERATURE * (END_TEMPERATURE / START_TEMPERATURE) ** progressRatio;
-    for (let iteration = 0; iteration < iterationCount; iteration++) {
-      runIteration(temperature * neighbors.spacingSeconds);
-    }
+    const startSeconds = START_TEMPERATURE_RATIO * Math.max(1, neighbors.meanNeighborSeconds);
+    const endSeconds = END_TEMPERATURE_RATIO * Math.max(1, neighbors.meanNearestSeconds);
+    const temperatureSeconds = startSeconds * (endSeconds / startSeconds) ** progressRatio;
+    for (let iteration = 0; iteration < iterationCount; iteration++) runIteration(temperatureSeconds);
   }
 
   return { bestRoutes, runIterations };

@@ -3,9 +3,9 @@ import { NO_NODE } from './routeGraph';
 import type { SearchState } from './searchState';
 
 /** Probability of skipping a position, so that equal ruins do not always give equal routes. */
-const SKIP_PROBABILITY = 0.02;
-/** A local scan covers the changed trips and the trips of this many nearest stops. */
-const SCANNED_NEIGHBOR_COUNT = 6;
+const SKIP_PROBABILITY = 0.04;
+/** A stop that fits no changed trip is tried in the trips of this many nearest stops. */
+const SCANNED_NEIGHBOR_COUNT = 10;
 const NO_SITE = -1;
 
 /**
@@ -69,11 +69,14 @@ export function createInsertionStep({
     } while (node < stopCount);
   }
 
-  function scanNearbyTrips(stop: number): void {
+  function scanChangedTrips(stop: number): void {
     for (let index = 0; index < changedTrips.size; index++) {
       const trip = changedTrips.nodes[index];
       if (hasCapacity(trip, stop)) scanTrip(stop, trip);
     }
+  }
+
+  function scanNeighborTrips(stop: number): void {
     scannedTrips.clear();
     for (let rank = 1; rank <= lastScannedRank; rank++) {
       const trip = trips[neighborStops[stop * neighborCount + rank]];
@@ -100,7 +103,7 @@ export function createInsertionStep({
       const detourSeconds =
         durationsSeconds[locations[previousNode] * locationCount + locations[stop]] +
         durationsSeconds[locations[stop] * locationCount + site.locationIndex] +
-        Math.ceil(site.serviceSeconds) +
+        site.serviceSeconds +
         durationsSeconds[site.locationIndex * locationCount + locations[nextNode]] -
         legSeconds[nextNode];
       if (detourSeconds < bestDetourSeconds && detourSeconds <= slackSeconds) {
@@ -123,7 +126,8 @@ export function createInsertionStep({
     bestDetourSeconds = detourLimitSeconds;
     bestNode = NO_NODE;
     if (isFullScan) scanAllTrips(stop);
-    else scanNearbyTrips(stop);
+    else scanChangedTrips(stop);
+    if (!isFullScan && bestNode === NO_NODE) scanNeighborTrips(stop);
     if (isFullScan || bestNode === NO_NODE) scanNewTrips(stop);
     if (bestNode === NO_NODE) return false;
     insertStop(stop, bestSiteIndex === NO_SITE ? bestNode : openTrip(bestNode, bestSiteIndex));

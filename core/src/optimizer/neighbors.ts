@@ -3,15 +3,17 @@ import type { StreamProblem } from './streamProblem';
 import { UNREACHABLE_SECONDS } from './types';
 
 const MAX_NEIGHBOR_COUNT = 64;
-const SPACING_NEIGHBOR_COUNT = 10;
+const NEAREST_NEIGHBOR_COUNT = 10;
 
 export interface Neighbors {
   /** Row `stop` holds the stop itself at rank 0, then the other stops from the nearest outwards. */
   neighborStops: Int32Array;
   /** Row length of `neighborStops`. */
   neighborCount: number;
-  /** Mean driving time between a stop and its ten nearest neighbours: the scale of a typical change. */
-  spacingSeconds: number;
+  /** Mean driving time between a stop and the stops in its row. */
+  meanNeighborSeconds: number;
+  /** The same over the nearest `NEAREST_NEIGHBOR_COUNT` of them. */
+  meanNearestSeconds: number;
 }
 
 /** One step of insertion sort on parallel arrays: overwrites `lastIndex` and keeps `keys` ascending. */
@@ -31,14 +33,19 @@ export function insertSorted(
   values[index] = value;
 }
 
+function computeReachableMean(durationsSeconds: Float64Array): number {
+  const reachableSeconds = durationsSeconds.filter((seconds) => seconds < UNREACHABLE_SECONDS);
+  return reachableSeconds.reduce((mean, seconds) => mean + seconds / reachableSeconds.length, 0);
+}
+
 /** Ranks by the faster of the two directions, so stops along a one-way street are mutual neighbours. */
 export function findNeighbors({ matrix, stops }: StreamProblem): Neighbors {
   const neighborCount = Math.min(stops.length, MAX_NEIGHBOR_COUNT);
-  const spacingCount = Math.min(neighborCount - 1, SPACING_NEIGHBOR_COUNT);
   const neighborStops = new Int32Array(stops.length * neighborCount);
   const locations = Int32Array.from(stops, (stop) => stop.locationIndex);
   const rowSeconds = new Float64Array(neighborCount - 1);
-  let spacingSeconds = 0;
+  let meanNeighborSeconds = 0;
+  let meanNearestSeconds = 0;
 
   for (let stop = 0; stop < stops.length; stop++) {
     neighborStops[stop * neighborCount] = stop;
@@ -54,9 +61,8 @@ export function findNeighbors({ matrix, stops }: StreamProblem): Neighbors {
         insertSorted(rowSeconds, rowStops, lastIndex, seconds, other);
       }
     }
-    for (const seconds of rowSeconds.subarray(0, spacingCount)) {
-      if (seconds < UNREACHABLE_SECONDS) spacingSeconds += seconds / (spacingCount * stops.length);
-    }
+    meanNeighborSeconds += computeReachableMean(rowSeconds) / stops.length;
+    meanNearestSeconds += computeReachableMean(rowSeconds.subarray(0, NEAREST_NEIGHBOR_COUNT)) / stops.length;
   }
-  return { neighborStops, neighborCount, spacingSeconds };
+  return { neighborStops, neighborCount, meanNeighborSeconds, meanNearestSeconds };
 }

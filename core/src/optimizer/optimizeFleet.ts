@@ -8,8 +8,11 @@ import type { FleetProblem, FleetSolution, OptimizerOptions, SearchLimit } from 
 
 /** Iterations between two readings of the clock. */
 const BATCH_ITERATION_COUNT = 100;
-/** A timed search ends after this many iterations times the cubed stop count, so a tiny plan is immediate. */
-const SUFFICIENT_ITERATION_FACTOR = 50;
+
+/** A timed search ends here at the latest, so that a small plan does not wait for its time limit. */
+function computeSufficientIterations(stopCount: number): number {
+  return Math.max(30_000, 20 * stopCount ** 3);
+}
 
 /** Returns a function from the iterations run to the consumed fraction of `limitShare` of `limit`. */
 function startProgressMeter(
@@ -23,7 +26,7 @@ function startProgressMeter(
   return (iterationCount) =>
     Math.max(
       (limit.getTimeMs() - startTimeMs) / (limit.timeLimitMs * limitShare),
-      iterationCount / (SUFFICIENT_ITERATION_FACTOR * stopCount ** 3),
+      iterationCount / computeSufficientIterations(stopCount),
     );
 }
 

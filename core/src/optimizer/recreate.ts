@@ -1,35 +1,31 @@
 import { createInsertionStep } from './insertion';
 import { insertSorted } from './neighbors';
 import type { SearchState } from './searchState';
-import { getDrivingSeconds } from './solution';
+import { sortByPriority } from './streamProblem';
 import { UNREACHABLE_SECONDS } from './types';
 
-const FARTHEST_FIRST_PROBABILITY = 0.5;
+const FARTHEST_FIRST_PROBABILITY = 0.3;
 const LARGEST_FIRST_PROBABILITY = 0.2;
-const FULL_SCAN_PROBABILITY = 0.01;
+const FULL_SCAN_PROBABILITY = 0.005;
 
-/** Two ways to insert `pendingStops` one by one, each at its best position. */
+/** Inserts stops one by one, each at its best position. */
 export interface RecreateStep {
-  /** Returns false as soon as a stop does not fit or the transaction must exceed `thresholdSeconds`. */
+  /** Inserts `pendingStops`; returns false once one does not fit or `thresholdSeconds` is exceeded. */
   insertWithinThreshold: (thresholdSeconds: number) => boolean;
-  /** Inserts higher priorities first, at any cost, and returns the stops that did not fit. */
+  /** Inserts `orderedStops` at any cost, and returns those that did not fit. */
+  insertInOrder: (orderedStops: number[]) => number[];
+  /** `insertInOrder` for `pendingStops`, highest priority first. */
   insertByPriority: () => number[];
 }
 
 export function createRecreateStep(state: SearchState): RecreateStep {
-  const { matrix, stops, disposalSites } = state.problem;
   const { stopCount, serviceSeconds, loadsL } = state.graph;
   const { getAddedSeconds } = state.editor;
   const { drawRatio } = state.random;
-  const { pendingStops } = state;
+  const { problem, pendingStops, secondsToDisposal } = state;
   const insertAtBestPosition = createInsertionStep(state);
   const sortedStops = new Int32Array(stopCount);
   const sortKeys = new Float64Array(stopCount);
-  const secondsToDisposal = Int32Array.from(stops, (stop) =>
-    Math.min(
-      ...disposalSites.map((site) => getDrivingSeconds(matrix, stop.locationIndex, site.locationIndex)),
-    ),
-  );
 
   function getSortKey(stop: number, orderRatio: number): number {
     if (orderRatio < FARTHEST_FIRST_PROBABILITY) return -secondsToDisposal[stop];
@@ -62,11 +58,7 @@ export function createRecreateStep(state: SearchState): RecreateStep {
     return getAddedSeconds() <= thresholdSeconds;
   }
 
-  function insertByPriority(): number[] {
-    sortPendingStops();
-    const orderedStops = Array.from(sortedStops.subarray(0, pendingStops.size)).sort(
-      (first, second) => stops[second].priority - stops[first].priority,
-    );
+  function insertInOrder(orderedStops: number[]): number[] {
     const rejectedStops: number[] = [];
     for (const stop of orderedStops) {
       if (!insertAtBestPosition(stop, UNREACHABLE_SECONDS, true)) rejectedStops.push(stop);
@@ -74,5 +66,10 @@ export function createRecreateStep(state: SearchState): RecreateStep {
     return rejectedStops;
   }
 
-  return { insertWithinThreshold, insertByPriority };
+  function insertByPriority(): number[] {
+    sortPendingStops();
+    return insertInOrder(sortByPriority(problem, Array.from(sortedStops.subarray(0, pendingStops.size))));
+  }
+
+  return { insertWithinThreshold, insertInOrder, insertByPriority };
 }

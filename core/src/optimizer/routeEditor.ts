@@ -109,7 +109,7 @@ export function createRouteEditor(problem: StreamProblem, graph: RouteGraph): Ro
     const site = problem.disposalSites[siteIndex];
     graph.siteIndices[trip] = siteIndex;
     locations[trip] = site.locationIndex;
-    serviceSeconds[trip] = Math.ceil(site.serviceSeconds);
+    serviceSeconds[trip] = site.serviceSeconds;
     vehicleIndices[trip] = vehicleIndices[previousNode];
     remainingCapacitiesL[trip] = problem.vehicles[vehicleIndices[trip]].capacityL;
     insertNode(trip, nextNodes[previousNode]);

@@ -19,7 +19,7 @@ export interface RouteGraph {
   /** Driving time from the previous node. */
   legSeconds: Int32Array;
   /** Of a stop. */
-  loadsL: Float64Array;
+  loadsL: Int32Array;
   /** Of a stop: its trip, or `NO_NODE` while it is on no route. */
   trips: Int32Array;
   /** Of a trip or a depot node. */
@@ -29,7 +29,7 @@ export interface RouteGraph {
   /** Of a trip; 0 for an unused disposal node. */
   stopCounts: Int32Array;
   /** Of a trip. */
-  remainingCapacitiesL: Float64Array;
+  remainingCapacitiesL: Int32Array;
   /** Indexed by vehicle. */
   remainingShiftSeconds: Int32Array;
 }
@@ -50,19 +50,19 @@ export function createRouteGraph({ stops, vehicles }: StreamProblem): RouteGraph
     locations: new Int32Array(nodeCount),
     serviceSeconds: new Int32Array(nodeCount),
     legSeconds: new Int32Array(nodeCount),
-    loadsL: Float64Array.from(stops, (stop) => stop.loadL),
+    loadsL: Int32Array.from(stops, (stop) => stop.loadL),
     trips: new Int32Array(stops.length).fill(NO_NODE),
     vehicleIndices: new Int32Array(nodeCount),
     siteIndices: new Int32Array(nodeCount),
     stopCounts: new Int32Array(nodeCount),
-    remainingCapacitiesL: new Float64Array(nodeCount),
+    remainingCapacitiesL: new Int32Array(nodeCount),
     remainingShiftSeconds: Int32Array.from(vehicles, (vehicle) =>
       Math.min(vehicle.shiftSeconds, UNREACHABLE_SECONDS - 1),
     ),
   };
   stops.forEach((stop, node) => {
     graph.locations[node] = stop.locationIndex;
-    graph.serviceSeconds[node] = Math.ceil(stop.serviceSeconds);
+    graph.serviceSeconds[node] = stop.serviceSeconds;
   });
   vehicles.forEach((vehicle, vehicleIndex) => {
     const depotNode = stops.length + vehicleIndex;

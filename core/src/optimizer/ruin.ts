@@ -3,8 +3,10 @@ import type { SearchState } from './searchState';
 
 const MEAN_REMOVED_STOP_COUNT = 10;
 const MAX_STRING_LENGTH = 8;
-const SPLIT_PROBABILITY = 0.7;
-const GAP_GROWTH_PROBABILITY = 0.97;
+const MAX_LONG_STRING_LENGTH = 25;
+const LONG_STRING_PROBABILITY = 0.15;
+const SPLIT_PROBABILITY = 0.6;
+const GAP_GROWTH_PROBABILITY = 0.95;
 
 /**
  * Returns the ruin step: it moves strings of consecutive stops from the trips around a random stop
@@ -57,11 +59,13 @@ export function createRuinStep({ graph, editor, neighbors, random, pendingStops 
     const maxLength = Math.min(MAX_STRING_LENGTH, stopCount / getTripCount());
     // Both counts are uniform, so their product averages MEAN_REMOVED_STOP_COUNT.
     let stringCount = 1 + drawIndex((4 * MEAN_REMOVED_STOP_COUNT) / (1 + maxLength) - 1);
+    // Reordering a whole street of a long trip needs more stops than an exchange between trips.
+    const lengthLimit = drawRatio() < LONG_STRING_PROBABILITY ? MAX_LONG_STRING_LENGTH : maxLength;
     const rowOffset = drawIndex(stopCount) * neighborCount;
     for (let rank = 0; rank < neighborCount && stringCount > 0; rank++) {
       const stop = neighborStops[rowOffset + rank];
       if (trips[stop] === NO_NODE || changedTrips.has(trips[stop])) continue;
-      removeString(stop, maxLength);
+      removeString(stop, lengthLimit);
       stringCount--;
     }
   };

@@ -3,6 +3,7 @@ import { NodeSet } from './NodeSet';
 import type { Random } from './random';
 import { createRouteEditor, type RouteEditor } from './routeEditor';
 import { createRouteGraph, type RouteGraph } from './routeGraph';
+import { getDrivingSeconds } from './solution';
 import type { StreamProblem } from './streamProblem';
 
 /**
@@ -15,8 +16,18 @@ export interface SearchState {
   editor: RouteEditor;
   neighbors: Neighbors;
   random: Random;
+  /** Driving time from each stop to its nearest disposal site. */
+  secondsToDisposal: Int32Array;
   /** The stops that the current iteration tries to insert. */
   pendingStops: NodeSet;
+}
+
+function computeSecondsToDisposal({ matrix, stops, disposalSites }: StreamProblem): Int32Array {
+  return Int32Array.from(stops, (stop) =>
+    Math.min(
+      ...disposalSites.map((site) => getDrivingSeconds(matrix, stop.locationIndex, site.locationIndex)),
+    ),
+  );
 }
 
 export function createSearchState(problem: StreamProblem, random: Random): SearchState {
@@ -27,6 +38,7 @@ export function createSearchState(problem: StreamProblem, random: Random): Searc
     editor: createRouteEditor(problem, graph),
     neighbors: findNeighbors(problem),
     random,
+    secondsToDisposal: computeSecondsToDisposal(problem),
     pendingStops: new NodeSet(problem.stops.length),
   };
 }

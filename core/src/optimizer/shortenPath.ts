@@ -1,7 +1,7 @@
 import { optimizeFleet } from './optimizeFleet';
 import { type FleetProblem, type ShortenedPath, UNREACHABLE_SECONDS } from './types';
 
-const DEFAULT_ITERATION_LIMIT = 4000;
+const DEFAULT_ITERATION_LIMIT = 3000;
 const STREAM = 'path';
 
 /**

@@ -13,7 +13,7 @@ export interface StreamProblem {
 }
 
 function addProblemIndices<Item>(items: readonly Item[]): Indexed<Item>[] {
-  return items.map((item, problemIndex) => ({ ...item, problemIndex }));
+  return items.map((item, problemIndex) => ({ problemIndex, ...item }));
 }
 
 function selectStream(problem: FleetProblem, stream: string): StreamProblem {
@@ -36,4 +36,9 @@ export function splitByStream(problem: FleetProblem): StreamProblem[] {
     .map((stream) => selectStream(problem, stream))
     .filter(({ stops, disposalSites }) => stops.length > 0 && disposalSites.length > 0)
     .sort((first, second) => second.stops.length - first.stops.length);
+}
+
+/** Sorts indices into `stops` in place, highest priority first. */
+export function sortByPriority({ stops }: StreamProblem, stopIndices: number[]): number[] {
+  return stopIndices.sort((first, second) => stops[second].priority - stops[first].priority);
 }

@@ -35,7 +35,10 @@ export interface FleetDisposalSite {
   serviceSeconds: number;
 }
 
-/** A route runs depot, stops, disposal site, (stops, disposal site)*, depot. */
+/**
+ * A route leaves its depot, makes one or more trips that each end at a disposal site, and returns.
+ * Loads, capacities and seconds are non-negative 32-bit integers.
+ */
 export interface FleetProblem {
   matrix: DurationMatrix;
   stops: readonly FleetStop[];

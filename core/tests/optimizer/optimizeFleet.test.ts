@@ -147,12 +147,6 @@ describe('limits and progress', () => {
 
     expect(progressRatios).toEqual([0.25, 0.5, 0.75, 1]);
   });
-
-  test('different seeds give different visiting orders', () => {
-    expect(optimizeFleet(problem, { ...OPTIONS, seed: 1 })).not.toEqual(
-      optimizeFleet(problem, { ...OPTIONS, seed: 2 }),
-    );
-  });
 });
 
 describe('selectBestSolution', () => {

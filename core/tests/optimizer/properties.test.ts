@@ -37,6 +37,16 @@ test('equal seeds give equal solutions', () => {
   fc.assert(property, { ...PARAMETERS, numRuns: 30 });
 });
 
+test('different seeds give different solutions', () => {
+  const samples = fc.sample(problems, { ...PARAMETERS, numRuns: 10 });
+
+  const [firstSolutions, secondSolutions] = [1, 2].map((seed) =>
+    samples.map((problem) => optimizeFleet(problem, { ...SHORT_SEARCH, seed })),
+  );
+
+  expect(firstSolutions).not.toEqual(secondSolutions);
+});
+
 test('a baseline breaks no capacity, stream or shift limit', () => {
   const property = fc.property(problems, (problem) => {
     const baseline = buildBaselineSolution(problem, optimizeFleet(problem, SHORT_SEARCH), getLineDistance);
