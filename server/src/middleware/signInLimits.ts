@@ -39,7 +39,7 @@ function limitFailures(limit: number, getKey: (request: Request) => string): Req
   });
 }
 
-/** rateLimit counts a request as failed until it has finished, so parallel correct attempts must take turns. */
+/** rateLimit counts a request as failed until it has finished, so attempts with one key run sequentially. */
 function serializeAttempts(getKey: (request: Request) => string): RequestHandler {
   const queues = new LRUCache<string, LimitFunction>({ max: MAX_QUEUE_COUNT, memoMethod: () => pLimit(1) });
   return (request, response, next) => {

@@ -8,7 +8,7 @@ import { notifyUsers } from './notificationService';
 
 type PushableAlert = Pick<Alert, 'id' | 'containerId' | 'containerLabel' | 'eventType' | 'value' | 'at'>;
 
-/** Raises the alerts of one request or job run. It holds their pushes back, so that many can become one. */
+/** Raises the alerts of one request or job run. It defers their pushes, so that one summary can replace many. */
 export class AlertDispatcher {
   private readonly pushableAlertsByUserId = new Map<string, PushableAlert[]>();
   private readonly recipientIdsByAudience = new Map<string, string[]>();

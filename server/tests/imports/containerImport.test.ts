@@ -73,8 +73,15 @@ describe('a first import', () => {
     const { body } = await postCsv('containers', ['id,lat,lng', ...Array(1963).fill('0,4,7')]);
 
     expect(body).toMatchObject({ createdCount: 1, updatedCount: 0, rejectedCount: 1962 });
-    expect(body.errors).toHaveLength(100);
     expect(body.errors[0].message).toBe('externalId "0" in column "id" repeats row 2.');
+  });
+
+  test('describes only the first 100 rejected rows', async () => {
+    const { postItems } = await startImportServer();
+
+    const { body } = await postItems('containers', Array(101).fill({}));
+
+    expect(body.errors).toHaveLength(100);
   });
 
   test('imports nothing from a file in a national grid without epsg', async () => {

@@ -80,7 +80,7 @@ function createDefaultRecord(
   };
 }
 
-function findSensorHolder(
+function findRecordBySensorId(
   { database, orgId }: RequestContext,
   sensorId?: string | null,
 ): InventoryRecord | undefined {
@@ -89,9 +89,9 @@ function findSensorHolder(
 
 /** A sensor serves one container, so assigning it takes it from its previous one. */
 function saveRecord(context: RequestContext, record: InventoryRecord, updatedAt: string): void {
-  const previousHolder = findSensorHolder(context, record.sensorId);
-  if (previousHolder !== undefined && previousHolder.id !== record.id) {
-    saveInventoryRecord(context.database, { ...previousHolder, sensorId: null }, updatedAt);
+  const previousRecord = findRecordBySensorId(context, record.sensorId);
+  if (previousRecord !== undefined && previousRecord.id !== record.id) {
+    saveInventoryRecord(context.database, { ...previousRecord, sensorId: null }, updatedAt);
   }
   saveInventoryRecord(context.database, record, updatedAt);
   deleteUnknownDevices(context.database, record);
@@ -113,7 +113,7 @@ function beginBatch(
   return (item) => {
     const stored =
       item.externalId === undefined
-        ? findSensorHolder(context, item.sensorId)
+        ? findRecordBySensorId(context, item.sensorId)
         : findInventoryRecord(database, orgId, 'external_id', item.externalId);
     const base = stored ?? createDefaultRecord(job, item, locateTeamId);
     const record = mergeContainerItem(base, item);

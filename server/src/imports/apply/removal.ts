@@ -44,7 +44,7 @@ function findRemovalRisk(
   return `which may be among the rejected rows that could not be identified (${unidentifiedRowCount})`;
 }
 
-/** Runs `applyUpload` and then `removeMissing`. A doubtful removal is refused before anything is written. */
+/** Runs `applyUpload` and then `removeMissing`. A missing confirmRemoval is reported before any write. */
 export async function applyWithRemoval<Item, Id>(
   job: ImportJob<Item>,
   target: RemovalTarget<Item, Id>,
