@@ -221,6 +221,15 @@ describe('the sign-in rate limit', () => {
     await postLogin(server).set('X-Forwarded-For', '192.0.2.11').expect(429);
   });
 
+  test('admits two parallel correct attempts after 9 failures', async () => {
+    const server = await startTestServer();
+    for (let index = 0; index < 9; index += 1) await postLogin(server, 'wrong password');
+
+    const responses = await Promise.all([postLogin(server), postLogin(server)]);
+
+    expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+  });
+
   test('allows one address 1,000 failures', async () => {
     const server = await startTestServer();
 
