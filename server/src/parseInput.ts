@@ -27,7 +27,19 @@ export function parseInput<Schema extends z.ZodType>(schema: Schema, input: unkn
   throw new ValidationError(`Invalid ${subject}: ${message}`, { field, value });
 }
 
+export function omitValues(fields: object, omittedValues: unknown[]): object {
+  return Object.fromEntries(Object.entries(fields).filter(([, value]) => !omittedValues.includes(value)));
+}
+
 /** Like parseInput, but a parameter with an empty value, as in `?cursor=`, is absent. */
 export function parseQuery<Schema extends z.ZodType>(schema: Schema, query: object): z.output<Schema> {
-  return parseInput(schema, Object.fromEntries(Object.entries(query).filter(([, value]) => value !== '')));
+  return parseInput(schema, omitValues(query, ['']));
+}
+
+/** Like parseInput, but a null field is absent, because many serialisers write an unset field as null. */
+export function parseCreationBody<Schema extends z.ZodType>(
+  schema: Schema,
+  body: object = {},
+): z.output<Schema> {
+  return parseInput(schema, omitValues(body, [null]));
 }

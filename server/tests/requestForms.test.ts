@@ -11,6 +11,24 @@ test('a user with an empty teamIds joins the default team', async () => {
   expect(body.teamIds).toEqual([server.teamId]);
 });
 
+test('a null optional field of a new vehicle takes its default', async () => {
+  const { supervisor } = await startSensorScenario();
+  const depot = await supervisor
+    .post('/sites')
+    .send({ name: 'Depot', kind: 'depot', lat: 42, lng: -71, streams: null });
+  const vehicle = {
+    name: 'Truck',
+    stream: 'trash',
+    capacityL: 9000,
+    shiftMinutes: 480,
+    depotSiteId: depot.body.id,
+  };
+
+  const { body } = await supervisor.post('/vehicles').send({ ...vehicle, compactionRatio: null });
+
+  expect(body.compactionRatio).toBe(1);
+});
+
 test('a list ignores empty query parameters', async () => {
   const { supervisor } = await startSensorScenario();
 

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { idSchema, latitudeSchema, longitudeSchema, nameSchema, STREAMS, streamSchema } from './common';
 
-export const SITE_KINDS = ['depot', 'disposal'] as const;
+const SITE_KINDS = ['depot', 'disposal'] as const;
 
 const siteFieldsSchema = z.object({
   name: nameSchema,
@@ -18,7 +18,6 @@ export type Site = z.infer<typeof siteSchema>;
 export const siteInputSchema = siteFieldsSchema.extend({
   streams: siteFieldsSchema.shape.streams.default([...STREAMS]),
 });
-export type SiteInput = z.infer<typeof siteInputSchema>;
 export const siteChangesSchema = siteFieldsSchema.partial();
 
 const vehicleFieldsSchema = z.object({

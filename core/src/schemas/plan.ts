@@ -62,7 +62,7 @@ const planRouteSchema = z.object({
 });
 export type PlanRoute = z.infer<typeof planRouteSchema>;
 
-export const UNASSIGNED_REASONS = [
+const UNASSIGNED_REASONS = [
   'no_vehicle',
   'no_disposal_site',
   'over_capacity',
@@ -70,7 +70,7 @@ export const UNASSIGNED_REASONS = [
   'off_road_network',
 ] as const;
 
-export const PLAN_STATUSES = ['running', 'ready', 'published', 'cancelled', 'failed'] as const;
+const PLAN_STATUSES = ['running', 'ready', 'published', 'cancelled', 'failed'] as const;
 export type PlanStatus = (typeof PLAN_STATUSES)[number];
 
 export const planSummarySchema = z.object({

@@ -2,17 +2,17 @@ import { pageQuerySchema, planInputSchema } from '@fillway/core';
 import type { Request, Response } from 'express';
 import { getPlanRecord, listPlanSummaries } from '../models/planModel';
 import { listPlanPaths } from '../models/routeModel';
-import { parseInput } from '../parseInput';
+import { parseCreationBody, parseQuery } from '../parseInput';
 import { cancelPlan, getPlan, startPlan } from '../services/planService';
 import { publishPlan } from '../services/publishService';
 
 export function getPlans(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listPlanSummaries(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listPlanSummaries(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export async function postPlan(request: Request, response: Response): Promise<void> {
-  const id = await startPlan(request.context, parseInput(planInputSchema, request.body));
+  const id = await startPlan(request.context, parseCreationBody(planInputSchema, request.body));
   response.status(202).json({ id });
 }
 

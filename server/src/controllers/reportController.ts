@@ -11,12 +11,12 @@ import { getUserContext } from '../context';
 import { ConflictError } from '../errors';
 import { getContainerSummary } from '../models/containerModel';
 import { findReport, getReportPhoto, getVisibleReport, listVisibleReports } from '../models/reportModel';
-import { parseInput, parseQuery } from '../parseInput';
+import { omitValues, parseInput, parseQuery } from '../parseInput';
 import { sanitizePhoto } from '../services/photoService';
 import { createReport, reviewReport } from '../services/reportService';
 
 /** What FormData sends for a field that has no value. */
-const ABSENT_FORM_VALUES: unknown[] = ['', 'null', 'undefined'];
+const ABSENT_FORM_VALUES = ['', 'null', 'undefined'];
 
 /** Converts the multipart text fields to the types of reportInputSchema. */
 const reportFormSchema = z.looseObject({
@@ -28,8 +28,7 @@ const reportFormSchema = z.looseObject({
 });
 
 function parseReportForm(body: object = {}): ReportInput {
-  const fields = Object.entries(body).filter(([, value]) => !ABSENT_FORM_VALUES.includes(value));
-  return parseInput(reportInputSchema, parseInput(reportFormSchema, Object.fromEntries(fields)));
+  return parseInput(reportInputSchema, parseInput(reportFormSchema, omitValues(body, ABSENT_FORM_VALUES)));
 }
 
 export function getReports(request: Request, response: Response): void {

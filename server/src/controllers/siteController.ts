@@ -5,7 +5,7 @@ import { createId } from '../database/ids';
 import { ConflictError } from '../errors';
 import { deleteSite, getSite, insertSite, listSites, updateSite } from '../models/siteModel';
 import { findVehicleByDepot } from '../models/vehicleModel';
-import { parseInput } from '../parseInput';
+import { parseCreationBody, parseInput, parseQuery } from '../parseInput';
 
 function assertNoVehicleAtDepot(database: Database, site: Site): void {
   const vehicle = findVehicleByDepot(database, site.orgId, site.id);
@@ -17,12 +17,12 @@ function assertNoVehicleAtDepot(database: Database, site: Site): void {
 
 export function getSites(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listSites(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listSites(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export function postSite(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  const site = { id: createId(), orgId, ...parseInput(siteInputSchema, request.body) };
+  const site = { id: createId(), orgId, ...parseCreationBody(siteInputSchema, request.body) };
   insertSite(database, site);
   response.status(201).json(site);
 }

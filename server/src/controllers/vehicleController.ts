@@ -13,7 +13,7 @@ import {
   listVehicles,
   updateVehicle,
 } from '../models/vehicleModel';
-import { parseInput } from '../parseInput';
+import { parseCreationBody, parseInput, parseQuery } from '../parseInput';
 import { assertEnabledDriver } from '../services/routeService';
 
 function assertValidReferences(
@@ -29,12 +29,12 @@ function assertValidReferences(
 
 export function getVehicles(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  response.json(listVehicles(database, orgId, parseInput(pageQuerySchema, request.query)));
+  response.json(listVehicles(database, orgId, parseQuery(pageQuerySchema, request.query)));
 }
 
 export function postVehicle(request: Request, response: Response): void {
   const { database, orgId } = request.context;
-  const vehicle = { id: createId(), orgId, ...parseInput(vehicleInputSchema, request.body) };
+  const vehicle = { id: createId(), orgId, ...parseCreationBody(vehicleInputSchema, request.body) };
   assertValidReferences(request.context, vehicle);
   insertVehicle(database, vehicle);
   response.status(201).json(vehicle);

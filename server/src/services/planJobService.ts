@@ -1,6 +1,6 @@
-import { setImmediate } from 'node:timers/promises';
 import { LIMITS, SECOND_MS, type Container, type PlanInput, type Site, type Vehicle } from '@fillway/core';
 import type { RequestContext } from '../context';
+import { scanPages } from '../database/pagination';
 import { NotFoundError, ValidationError } from '../errors';
 import { listPendingContainerIds } from '../models/assignmentModel';
 import { listContainers, listContainersByIds } from '../models/containerModel';
@@ -44,24 +44,15 @@ function getOtherVehiclesContainerIds(
   return new Set(otherRoutes.flatMap((route) => listPendingContainerIds(database, route.id)));
 }
 
-/** Yields to other requests between pages, because an inventory may hold 100,000 containers. */
-async function* iterateContainers({ database, orgId }: RequestContext, now: Date): AsyncGenerator<Container> {
-  let cursor: string | undefined;
-  do {
-    const page = listContainers(database, orgId, { cursor, limit: LIMITS.pageSize }, now);
-    yield* page.items;
-    cursor = page.nextCursor ?? undefined;
-    await setImmediate();
-  } while (cursor !== undefined);
-}
-
 async function selectContainers(context: RequestContext, input: PlanInput, now: Date): Promise<Container[]> {
   const { sensorTimeoutHours } = getOrganization(context.database, context.orgId);
   const containersById = getChosenContainers(context, input.containerIds ?? [], now);
   const excludedIds = getOtherVehiclesContainerIds(context, input.vehicleIds, now);
-  for await (const container of iterateContainers(context, now)) {
-    if (!excludedIds.has(container.id) && isSelectedForPlan(container, input, sensorTimeoutHours, now)) {
-      containersById.set(container.id, container);
+  const pages = scanPages((query) => listContainers(context.database, context.orgId, query, now));
+  for await (const containers of pages) {
+    for (const container of containers.filter(({ id }) => !excludedIds.has(id))) {
+      if (isSelectedForPlan(container, input, sensorTimeoutHours, now))
+        containersById.set(container.id, container);
     }
   }
   if (containersById.size > LIMITS.planStopCount) {

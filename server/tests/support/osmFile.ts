@@ -7,7 +7,7 @@ import { createTemporaryDirectory } from './temporaryDirectory';
 
 // Field numbers are those of the format's fileformat.proto and osmformat.proto.
 
-export interface OsmWay {
+interface OsmWay {
   /** Indices into the file's nodes. */
   nodeIndices: number[];
   tags: Record<string, string>;
