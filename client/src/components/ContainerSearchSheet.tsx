@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { STATUS_APPEARANCE } from '../constants/appearance';
 import { useUserServices } from '../hooks/useServices';
-import type { DueService } from '../services/types';
+import { searchContainers } from '../services/containers/containerFilters';
+import type { UserServices } from '../services/types';
 import type { LocalContainer } from '../stores/containerStore';
 import { AppText } from './AppText';
 import { MenuCard, MenuRow } from './MenuRow';
@@ -21,17 +22,21 @@ interface ContainerSearchSheetProps {
 
 /** The matches of `searchText`, or the top of the Due tab when it is blank. */
 function listCandidates(
-  due: DueService,
+  { containers, due }: UserServices,
   searchText: string,
   excludedIds: readonly string[],
 ): LocalContainer[] {
-  const maxCount = CANDIDATE_COUNT + excludedIds.length;
   const { dueContainers, unconfirmedContainers } = due.store.getState();
-  const containers =
+  const searchedContainers =
     searchText.trim() === ''
-      ? [...dueContainers.slice(0, maxCount), ...unconfirmedContainers.slice(0, maxCount)]
-      : due.searchContainers(searchText, maxCount);
-  return containers.filter(({ id }) => !excludedIds.includes(id)).slice(0, CANDIDATE_COUNT);
+      ? dueContainers.concat(unconfirmedContainers)
+      : containers.store.getState().items;
+  return searchContainers(
+    searchedContainers,
+    searchText,
+    CANDIDATE_COUNT,
+    ({ id }) => !excludedIds.includes(id),
+  );
 }
 
 export function ContainerSearchSheet({
@@ -41,10 +46,10 @@ export function ContainerSearchSheet({
   onClose,
 }: ContainerSearchSheetProps) {
   const { t } = useTranslation();
-  const { due } = useUserServices();
+  const userServices = useUserServices();
   const [searchText, setSearchText] = useState('');
   // The sheet does not subscribe to the store, so a position fix does not move a row under the user's finger.
-  const candidates = listCandidates(due, searchText, excludedIds);
+  const candidates = listCandidates(userServices, searchText, excludedIds);
 
   function describeContainer({ status, stream, address }: LocalContainer) {
     return [t(`common.status.${status}`), t(`common.stream.${stream}`), address].filter(Boolean).join(' · ');

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { useHasFix } from '../hooks/usePosition';
 import { useServices, useUserServices } from '../hooks/useServices';
+import { isLocationAvailable } from '../services/positionService';
 import { Banner } from './Banner';
 
 /** Says why distances or arrival detection are unavailable. Renders nothing while they work. */
@@ -13,7 +14,7 @@ export function LocationBanner() {
   const hasFix = useHasFix();
 
   if (access === null) return null;
-  if (access.permissionStatus !== 'granted' || !access.isEnabled) {
+  if (!isLocationAvailable(access)) {
     return (
       <Banner
         icon="map-pin"

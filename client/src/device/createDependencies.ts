@@ -5,7 +5,7 @@ import { createI18n } from '../locales/i18n';
 import type { Dependencies } from '../services/dependencies';
 import { createWebSocketPushChannel } from '../services/push/webSocketPushChannel';
 import { systemClock } from '../services/systemClock';
-import { appState } from './appState';
+import { createAppStateMonitor } from './appState';
 import { backgroundSync } from './backgroundTasks';
 import { getApiUrl } from './buildSettings';
 import { haptics } from './haptics';
@@ -39,7 +39,7 @@ export function createDependencies(): Dependencies {
     secureStorage,
     storage,
     network: createNetworkMonitor(),
-    appState,
+    appState: createAppStateMonitor(),
     launcher: { openUrl: (url) => Linking.openURL(url), openSettings: () => Linking.openSettings() },
     ssoBrowser: createSsoBrowser(SSO_REDIRECT_URI),
     haptics,

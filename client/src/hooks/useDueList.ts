@@ -1,8 +1,7 @@
 import { needsEmptying } from '@fillway/core';
 import { useMemo } from 'react';
 import { useStore } from 'zustand';
-import { useShallow } from 'zustand/react/shallow';
-import type { DueService } from '../services/types';
+import { searchContainers } from '../services/containers/containerFilters';
 import type { LocalContainer } from '../stores/containerStore';
 import { useUserServices } from './useServices';
 
@@ -12,11 +11,20 @@ type DueSectionName = 'unconfirmed' | 'notDue';
 export type DueListItem = LocalContainer | DueSectionName | 'emptyState';
 
 /** A search also finds containers that are not due, for example to report one as damaged. */
-function listOtherMatches(due: DueService, searchText: string): LocalContainer[] {
-  if (searchText === '') return [];
-  return due
-    .searchContainers(searchText, SEARCH_RESULT_COUNT)
-    .filter(({ status, isUnconfirmed }) => !needsEmptying(status) && !isUnconfirmed);
+function useOtherMatches(searchText: string): LocalContainer[] {
+  const containers = useStore(useUserServices().containers.store, ({ items }) =>
+    searchText === '' ? null : items,
+  );
+  return useMemo(
+    () =>
+      searchContainers(
+        containers ?? [],
+        searchText,
+        SEARCH_RESULT_COUNT,
+        ({ status, isUnconfirmed }) => !needsEmptying(status) && !isUnconfirmed,
+      ),
+    [containers, searchText],
+  );
 }
 
 function buildSection(name: DueSectionName, containers: readonly LocalContainer[]): DueListItem[] {
@@ -25,13 +33,10 @@ function buildSection(name: DueSectionName, containers: readonly LocalContainer[
 
 /** The rows and section headings of the Due tab. `items` is empty when there is no row at all. */
 export function useDueList(): { items: readonly DueListItem[]; dueCount: number } {
-  const { containers, due } = useUserServices();
+  const { due } = useUserServices();
   const { filters, dueContainers, unconfirmedContainers } = useStore(due.store);
   const searchText = filters.searchText.trim();
-  const otherMatches = useStore(
-    containers.store,
-    useShallow(() => listOtherMatches(due, searchText)),
-  );
+  const otherMatches = useOtherMatches(searchText);
 
   const items = useMemo((): DueListItem[] => {
     const sections = [

@@ -11,6 +11,7 @@ import { useForm, useWatch, type FieldErrors, type UseFormReturn } from 'react-h
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
+import { getNewPosition } from '../components/container/reportedLocation';
 import { showToast } from '../components/Toast';
 import type { LocalContainer } from '../stores/containerStore';
 import type { ReportDraft } from '../stores/reportDraftStore';
@@ -28,13 +29,6 @@ interface ReportForm {
   setNewPosition: (position: Position) => void;
   submitReport: () => Promise<void>;
   discardDraft: () => Promise<void>;
-}
-
-export function getNewPosition({
-  newLat = null,
-  newLng = null,
-}: Pick<FormValues, 'newLat' | 'newLng'>): Position | null {
-  return newLat === null || newLng === null ? null : { lat: newLat, lng: newLng };
 }
 
 function convertToFormValues(draft: ReportDraft | undefined): FormValues {

@@ -18,7 +18,6 @@ export interface Formatters {
   formatDuration(seconds: number): string;
   /** For example "12 min ago". */
   formatAge(timestamp: string, now: Date): string;
-  formatTime(timestamp: string | number): string;
   formatDateTime(timestamp: string | number): string;
   /** The time alone when `timestamp` is on the day of `now`, otherwise the date and the time. */
   formatRecentTime(timestamp: string | number, now: Date): string;
@@ -91,16 +90,12 @@ export function createFormatters({ t, language }: I18n, units: UnitSystem): Form
     return t('common.format.ago', { duration: formatElapsedTime(elapsedMs) });
   }
 
-  function formatTime(timestamp: string | number): string {
-    return timeFormat.format(new Date(timestamp));
-  }
-
   function formatDateTime(timestamp: string | number): string {
     return dateTimeFormat.format(new Date(timestamp));
   }
 
   function formatRecentTime(timestamp: string | number, now: Date): string {
-    return isSameDay(timestamp, now) ? formatTime(timestamp) : formatDateTime(timestamp);
+    return isSameDay(timestamp, now) ? timeFormat.format(new Date(timestamp)) : formatDateTime(timestamp);
   }
 
   function formatCoordinates({ lat, lng }: Position): string {
@@ -136,7 +131,6 @@ export function createFormatters({ t, language }: I18n, units: UnitSystem): Form
     formatTemperature,
     formatDuration,
     formatAge,
-    formatTime,
     formatDateTime,
     formatRecentTime,
     formatCoordinates,

@@ -6,15 +6,14 @@ import { Button } from '../components/Button';
 import { EmptyState } from '../components/EmptyState';
 import { screenContentStyle, ScreenLayout } from '../components/ScreenLayout';
 import { QueueItemCard } from '../components/sync/QueueItemCard';
-import { useQueueActions } from '../hooks/useQueueActions';
 import { useIsConnected, useUserServices } from '../hooks/useServices';
 import { isRetryable } from '../stores/queueStore';
 
 export function SyncScreen() {
   const { t } = useTranslation();
   const isConnected = useIsConnected();
-  const items = useStore(useUserServices().queue.store, (state) => state.items);
-  const { retryAllItems } = useQueueActions();
+  const { queue } = useUserServices();
+  const items = useStore(queue.store, (state) => state.items);
   const hasSendableItems = items.some((item) => item.syncState === 'pending' || isRetryable(item));
 
   return (
@@ -27,7 +26,7 @@ export function SyncScreen() {
             icon="upload-cloud"
             label={t('sync.retryAll')}
             isDisabled={!isConnected}
-            onPress={retryAllItems}
+            onPress={queue.retryAllItems}
           />
         )
       }

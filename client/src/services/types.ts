@@ -4,7 +4,7 @@ import type { i18n } from 'i18next';
 import type { StoreApi } from 'zustand/vanilla';
 import type { UserApi } from '../api/userApi';
 import type { AccountState } from '../stores/accountStore';
-import type { ContainerState, LocalContainer } from '../stores/containerStore';
+import type { ContainerState } from '../stores/containerStore';
 import type { DueFilters, DueState } from '../stores/dueStore';
 import type { NotificationTarget } from '../stores/notificationStore';
 import type { NavigationApp, Preferences } from '../stores/preferenceStore';
@@ -67,8 +67,6 @@ export interface ContainerService {
 export interface DueService {
   store: Store<DueState>;
   setFilters(changes: Partial<DueFilters>): void;
-  /** Matches label and address among containers of every status. */
-  searchContainers(searchText: string, maxCount: number): LocalContainer[];
 }
 
 export interface PositionState {
@@ -181,8 +179,8 @@ export interface NotificationState {
 
 export interface NotificationService {
   store: Store<NotificationState>;
-  /** Prompts for the permission, or opens the system settings when the system no longer prompts. */
-  enableNotifications(): Promise<void>;
+  /** Prompts only while the system still would. */
+  requestPermission(): Promise<void>;
   clearTappedTarget(): void;
 }
 

@@ -31,3 +31,8 @@ export function selectContainer(state: ContainerState, containerId: string): Loc
   const index = state.indexById.get(containerId);
   return index === undefined ? undefined : state.items[index];
 }
+
+/** True while the container is on another driver's published route. `now` is an ISO 8601 time in UTC. */
+export function isAssignedToOther({ assignment }: CachedContainer, userId: string, now: string): boolean {
+  return assignment !== null && assignment.driverUserId !== userId && assignment.expiresAt > now;
+}

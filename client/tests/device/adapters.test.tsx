@@ -5,8 +5,9 @@ import { ImageManipulator } from 'expo-image-manipulator';
 import * as Location from 'expo-location';
 import * as Notifications from 'expo-notifications';
 import { defineTask } from 'expo-task-manager';
-import { Platform } from 'react-native';
+import { AppState, Platform } from 'react-native';
 import { launchImageLibrary } from 'react-native-image-picker';
+import { createAppStateMonitor } from '../../src/device/appState';
 import { defineBackgroundTasks } from '../../src/device/backgroundTasks';
 import { getApiUrl } from '../../src/device/buildSettings';
 import { location } from '../../src/device/location';
@@ -274,4 +275,15 @@ test.each([
   emitState({ isConnected });
 
   expect(monitor.isConnected()).toBe(expected);
+});
+
+test('the app state monitor reports no change between active and inactive', () => {
+  AppState.currentState = 'active';
+  const changes = [];
+  createAppStateMonitor().onChange((isForeground) => changes.push(isForeground));
+  const [, emitStatus] = AppState.addEventListener.mock.lastCall;
+
+  for (const status of ['inactive', 'active', 'inactive', 'background', 'active']) emitStatus(status);
+
+  expect(changes).toEqual([false, true]);
 });

@@ -82,6 +82,18 @@ describe('a collection', () => {
     },
   );
 
+  test('that is still queued is not confirmed by a reading with the same time', async () => {
+    const { server, phone, container } = await startWithDueContainer();
+    await phone.advanceTime(MINUTE_MS);
+    await postReading(server, container, { fillPct: 10 });
+    await phone.services.containers.syncContainers();
+    await phone.setNetwork('offline');
+
+    await phone.markCollected(container);
+
+    expect(phone.findContainer(container).status).toBe('collected');
+  });
+
   test("that is still queued does not hide a teammate's later collection", async () => {
     const { server, phone, container } = await startWithDueContainer();
     vi.spyOn(phone.services.api, 'createCollection').mockRejectedValue(new ApiError('intercepted', 'Portal'));

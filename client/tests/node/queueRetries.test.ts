@@ -1,5 +1,5 @@
 import { MINUTE_MS, SECOND_MS } from '@fillway/core';
-import { expect, test, vi } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startTestServer } from '../../../server/tests/support/testServer';
 import { ApiError } from '../../src/api/apiError';
 import { startPhone } from './support/phone';
@@ -18,6 +18,15 @@ async function startFailingCollection(error: ApiError) {
 const networkError = new ApiError('unreachable', 'Network Error');
 const serverError = new ApiError('unavailable', 'Internal error', 500);
 
+async function startWithLongestDelay() {
+  const scenario = await startFailingCollection(networkError);
+  await scenario.phone.runRetries(2);
+  const randomSpy = vi.spyOn(Math, 'random').mockReturnValue(1 - Number.EPSILON);
+  onTestFinished(() => randomSpy.mockRestore());
+  await scenario.phone.runRetries(1);
+  return scenario;
+}
+
 test('waits between 15 and 30 seconds before the second attempt', async () => {
   const { phone, request } = await startFailingCollection(networkError);
 
@@ -34,6 +43,45 @@ test('sends no item 1 ms before its nextAttemptAt', async () => {
   await phone.setForeground(false);
 
   expect(request).toHaveBeenCalledTimes(1);
+});
+
+test('doubles a retry delay at the highest jitter', async () => {
+  const { phone } = await startWithLongestDelay();
+
+  expect(Date.parse(phone.queueItems[0].nextAttemptAt) - phone.clock.getTimeMs()).toBe(4 * MINUTE_MS);
+});
+
+test.each([
+  { clockOffsetMs: 0, expectedCount: 4 },
+  { clockOffsetMs: -1, expectedCount: 5 },
+])(
+  'has made $expectedCount attempts when the clock moves by $clockOffsetMs ms during the longest delay',
+  async ({ clockOffsetMs, expectedCount }) => {
+    const { phone, request } = await startWithLongestDelay();
+
+    phone.clock.adjustTime(clockOffsetMs);
+    await phone.setForeground(false);
+
+    expect(request).toHaveBeenCalledTimes(expectedCount);
+  },
+);
+
+test('keeps the attempt count across a restart', async () => {
+  const { phone } = await startFailingCollection(serverError);
+  await phone.setNetwork('offline');
+
+  await phone.restartApp();
+
+  expect(phone.queueItems).toMatchObject([{ attemptCount: 1 }]);
+});
+
+test('syncs no containers after an attempt that leaves its item pending', async () => {
+  const { phone } = await startFailingCollection(serverError);
+  phone.requests.length = 0;
+
+  await phone.runRetries(1);
+
+  expect(phone.listRequests('GET /containers')).toEqual([]);
 });
 
 test('waits at least 2 minutes before the fifth attempt', async () => {
@@ -136,6 +184,34 @@ test('sends only the chosen item on Retry', async () => {
   await phone.services.queue.retryItem(phone.queueItems[1].id);
 
   expect(await listStoredItems(phone.server, '/collections')).toMatchObject([{ containerLabel: 'B' }]);
+});
+
+test('gives an item five new attempts on Retry', async () => {
+  const { phone } = await startFailingCollection(serverError);
+  await phone.runRetries(4);
+
+  await phone.services.queue.retryAllItems();
+
+  expect(phone.queueItems).toMatchObject([{ syncState: 'pending', attemptCount: 1 }]);
+});
+
+test('retries no server error when the network returns', async () => {
+  const phone = await failBothCollections(serverError);
+  await phone.setNetwork('offline');
+
+  await phone.setNetwork('online');
+
+  expect(phone.listRequests('POST /collections')).toEqual([]);
+});
+
+test('does not restore a discarded item at a restart', async () => {
+  const { phone } = await startFailingCollection(serverError);
+  await phone.setNetwork('offline');
+  await phone.services.queue.discardItem(phone.queueItems[0].id);
+
+  await phone.restartApp();
+
+  expect(phone.queueItems).toEqual([]);
 });
 
 test('sends every failed item on Retry all', async () => {

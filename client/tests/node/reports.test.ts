@@ -34,6 +34,40 @@ describe('a report', () => {
     expect(phone.device.photoFiles.urisByFileName.size).toBe(3);
   });
 
+  test('refuses a fourth photo', async () => {
+    const { phone, container } = await startWithDueContainer();
+
+    await expect(phone.submitReport(container, 4)).rejects.toThrow('already has 3 photos');
+  });
+
+  test('has no draft after the app is killed between queueing it and removing the draft', async () => {
+    const { server, phone, container } = await startWithDueContainer();
+    const { storage } = phone.device;
+    const draftsKey = `user/${server.collector.id}/reportDrafts`;
+    phone.services.reportDrafts.updateDraft(container.id, { description: 'The lid is broken' });
+    await phone.setNetwork('offline');
+    const storedDrafts = await storage.getItem(draftsKey);
+    await phone.submitReport(container);
+
+    await storage.setItem(draftsKey, storedDrafts);
+    await phone.restartApp();
+
+    expect(phone.services.reportDrafts.store.getState().draftsByContainerId).toEqual({});
+  });
+
+  test('of damage omits a position that was chosen for a relocation', async () => {
+    const { phone, container } = await startWithDueContainer();
+    await phone.setNetwork('offline');
+    phone.services.reportDrafts.updateDraft(container.id, {
+      type: 'damaged',
+      newPosition: offsetFromCenter(50),
+    });
+
+    await phone.submitReport(container);
+
+    expect(phone.queueItems).toMatchObject([{ input: { newLat: null, newLng: null } }]);
+  });
+
   test('keeps its photos until it is synced', async () => {
     const { phone, container } = await startWithDueContainer();
     await phone.setNetwork('offline');

@@ -43,6 +43,20 @@ describe('an undo', () => {
     expect(phone.dueLabels).toEqual([]);
   });
 
+  test('of a synced collection is refused offline after 15 minutes', async () => {
+    const { phone, container } = await startWithDueContainer();
+    const { collectionId } = await phone.markCollected(container);
+    await phone.setNetwork('offline');
+    await phone.advanceTime(15 * MINUTE_MS + 1);
+
+    const outcome = await phone.services.collections.undoCollection({
+      containerId: container.id,
+      collectionId,
+    });
+
+    expect(outcome).toBe('expired');
+  });
+
   test('allows a new collection at once', async () => {
     const { phone, container } = await startWithDueContainer();
     const { collectionId } = await phone.markCollected(container);

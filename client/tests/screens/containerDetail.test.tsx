@@ -204,6 +204,21 @@ describe('Mark collected', () => {
     expect(screen.getByDisplayValue('Bags beside it')).toBeOnTheScreen();
   });
 
+  test("cannot be closed while it waits for the server's answer", async () => {
+    const { userServices } = await openContainer();
+    await organization.addCollection(container, organization.supervisor);
+    const { createCollection } = userServices.api;
+    jest.spyOn(userServices.api, 'createCollection').mockImplementation(async (input) => {
+      await screen.findByRole('button', { name: 'Confirm', busy: true });
+      await pressButton('Close');
+      return createCollection(input);
+    });
+
+    await markCollected();
+
+    expect(await screen.findByText('Already collected by Sam Supervisor')).toBeOnTheScreen();
+  });
+
   test("stays open with an error when the phone's storage is full", async () => {
     const { phone } = await openContainer();
     phone.storage.capacityBytes = 0;

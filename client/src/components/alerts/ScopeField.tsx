@@ -24,11 +24,6 @@ export function ScopeField({ scopeType, scopeId, isInvalid, onChange }: ScopeFie
   const [isSearchOpen, setIsSearchOpen] = useState(false);
   const error = t(scopeType === 'team' ? 'alertRules.teamRequired' : 'alertRules.containerRequired');
 
-  function selectContainer(containerId: string) {
-    onChange({ scopeType, scopeId: containerId });
-    setIsSearchOpen(false);
-  }
-
   return (
     <Field label={t('alertRules.scope')} error={isInvalid ? error : undefined}>
       <SegmentedControl
@@ -62,7 +57,7 @@ export function ScopeField({ scopeType, scopeId, isInvalid, onChange }: ScopeFie
       {isSearchOpen && (
         <ContainerSearchSheet
           title={t('alertRules.chooseContainer')}
-          onSelect={({ id }) => selectContainer(id)}
+          onSelect={({ id }) => onChange({ scopeType, scopeId: id })}
           onClose={() => setIsSearchOpen(false)}
         />
       )}

@@ -1,23 +1,14 @@
 import { useTranslation } from 'react-i18next';
+import { useRelocationMarkers } from '../../hooks/useRelocationMarkers';
 import type { LocalContainer } from '../../stores/containerStore';
 import { MapCard } from '../map/MapCard';
-import type { MapMarker } from '../map/mapTypes';
 import { Section } from '../Section';
 import { findReportedLocation } from './reportedLocation';
 
 export function LocationCard({ container }: { container: LocalContainer }) {
   const { t } = useTranslation();
-  const { id, lat, lng, label, address, status } = container;
-  const markers: MapMarker[] = [{ id, lat, lng, label, icon: { kind: 'container', status } }];
-  const reportedLocation = findReportedLocation(container.openReports);
-  if (reportedLocation !== null) {
-    markers.push({
-      ...reportedLocation,
-      id: 'reported',
-      label: t('container.reportedPosition'),
-      icon: { kind: 'target' },
-    });
-  }
+  const { label, address, openReports } = container;
+  const markers = useRelocationMarkers(container, findReportedLocation(openReports));
 
   return (
     <Section title={t('container.location')} description={address ?? undefined}>

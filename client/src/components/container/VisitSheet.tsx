@@ -31,8 +31,10 @@ export function VisitSheet({
   const { t } = useTranslation();
   const confirmDiscard = useDiscardConfirmation(t('collection.discardNote'));
 
-  async function confirmClose() {
-    if (await confirmDiscard()) onClose();
+  async function requestClose() {
+    // Only this sheet shows the server's refusal, so it stays open until the answer or its timeout.
+    if (isSubmitting) return;
+    if (!hasNote || (await confirmDiscard())) onClose();
   }
 
   return (
@@ -40,7 +42,7 @@ export function VisitSheet({
       title={title}
       subtitle={`${container.label} · ${t(`common.stream.${container.stream}`)}`}
       isLocked={hasNote || isSubmitting}
-      onClose={hasNote ? confirmClose : onClose}
+      onClose={requestClose}
     >
       {children}
       {errorMessage !== undefined && <Banner icon="alert-circle" tone="danger" message={errorMessage} />}

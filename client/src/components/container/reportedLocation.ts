@@ -5,8 +5,16 @@ export interface AddressedPosition extends Position {
 }
 
 /** Null for a report that is not a relocation. */
-export function getReportLocation({ newLat, newLng, newAddress }: ReportSummary): AddressedPosition | null {
-  return newLat === null || newLng === null ? null : { lat: newLat, lng: newLng, address: newAddress };
+export function getNewPosition({
+  newLat = null,
+  newLng = null,
+}: Partial<Pick<ReportSummary, 'newLat' | 'newLng'>>): Position | null {
+  return newLat === null || newLng === null ? null : { lat: newLat, lng: newLng };
+}
+
+export function getReportLocation(report: ReportSummary): AddressedPosition | null {
+  const position = getNewPosition(report);
+  return position && { ...position, address: report.newAddress };
 }
 
 /** The new position of the latest relocation among `openReports`. */

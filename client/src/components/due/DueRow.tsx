@@ -9,7 +9,7 @@ import { useDistanceText } from '../../hooks/usePosition';
 import { useReadingAge } from '../../hooks/useReadingAge';
 import { useServices, useUserServices } from '../../hooks/useServices';
 import { useTheme } from '../../hooks/useTheme';
-import type { LocalContainer } from '../../stores/containerStore';
+import { isAssignedToOther, type LocalContainer } from '../../stores/containerStore';
 import { AppText } from '../AppText';
 import { Badge, BadgeRow, StatusBadge, StreamBadge } from '../Badge';
 import { Card } from '../Card';
@@ -20,12 +20,10 @@ interface DueRowProps {
   onPress: (containerId: string) => void;
 }
 
-function useIsAssignedElsewhere({ assignment }: LocalContainer): boolean {
+function useIsAssignedElsewhere(container: LocalContainer): boolean {
   const userId = useStore(useUserServices().account.store, (state) => state.user.id);
-  return useStore(
-    useServices().clock.store,
-    ({ now }) =>
-      assignment !== null && assignment.driverUserId !== userId && assignment.expiresAt > now.toISOString(),
+  return useStore(useServices().clock.store, ({ now }) =>
+    isAssignedToOther(container, userId, now.toISOString()),
   );
 }
 

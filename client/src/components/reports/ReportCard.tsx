@@ -5,15 +5,12 @@ import { spacing } from '../../constants/theme';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useQueueActions } from '../../hooks/useQueueActions';
 import type { ReportEntry } from '../../hooks/useReports';
-import { isRetryable } from '../../stores/queueStore';
 import { AppText } from '../AppText';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
 import { CardHeader } from '../CardHeader';
 import { IconTile } from '../IconTile';
+import { FailedItemActions } from '../sync/FailedItemActions';
 import { Touchable } from '../Touchable';
 import { ReportBadges } from './ReportBadges';
 
@@ -29,12 +26,7 @@ export function ReportCard({ report, onPress, onDiscarded }: ReportCardProps) {
   const { formatAge } = useFormatters();
   const now = useNow();
   const getFailureMessage = useFailureMessage();
-  const { retryItem, discardItem } = useQueueActions();
   const { queueItem } = report;
-
-  async function discardReport() {
-    if (await discardItem(report.id)) onDiscarded?.();
-  }
 
   const summary = (
     <>
@@ -61,12 +53,7 @@ export function ReportCard({ report, onPress, onDiscarded }: ReportCardProps) {
       <AppText variant="label" color="danger">
         {getFailureMessage(queueItem.failure)}
       </AppText>
-      <ButtonRow>
-        <Button variant="outlined" tone="danger" label={t('common.discard')} onPress={discardReport} />
-        {isRetryable(queueItem) && (
-          <Button variant="tinted" label={t('common.retry')} onPress={() => retryItem(report.id)} />
-        )}
-      </ButtonRow>
+      <FailedItemActions item={queueItem} onDiscarded={onDiscarded} />
     </Card>
   );
 }

@@ -32,7 +32,7 @@ export function NotificationCard() {
       {!isGranted && (
         <ButtonRow>
           {status === 'undetermined' && (
-            <Button label={t('settings.allowNotifications')} onPress={notifications.enableNotifications} />
+            <Button label={t('settings.allowNotifications')} onPress={notifications.requestPermission} />
           )}
           <Button variant="tinted" label={t('common.openSettings')} onPress={device.openSettings} />
         </ButtonRow>

@@ -4,22 +4,17 @@ import { spacing } from '../../constants/theme';
 import { useFailureMessage } from '../../hooks/useFailureMessage';
 import { useFormatters } from '../../hooks/useFormatters';
 import { useNow } from '../../hooks/useNow';
-import { useQueueActions } from '../../hooks/useQueueActions';
-import { isRetryable, type QueueItem } from '../../stores/queueStore';
+import type { QueueItem } from '../../stores/queueStore';
 import { AppText } from '../AppText';
 import { SyncBadge } from '../Badge';
-import { Button } from '../Button';
-import { ButtonRow } from '../ButtonRow';
 import { Card } from '../Card';
+import { FailedItemActions } from './FailedItemActions';
 
 export function QueueItemCard({ item }: { item: QueueItem }) {
   const { t } = useTranslation();
   const { formatRecentTime } = useFormatters();
   const now = useNow();
   const getFailureMessage = useFailureMessage();
-  const { retryItem, discardItem } = useQueueActions();
-  const kindName = t(`sync.kind.${item.kind}`);
-  const title = `${kindName}, ${item.containerLabel}`;
 
   return (
     <Card>
@@ -31,7 +26,7 @@ export function QueueItemCard({ item }: { item: QueueItem }) {
           <SyncBadge syncState={item.syncState} />
         </View>
         <AppText variant="detail" color="secondary">
-          {kindName} · {formatRecentTime(item.queuedAt, now)}
+          {t(`sync.kind.${item.kind}`)} · {formatRecentTime(item.queuedAt, now)}
         </AppText>
         {item.failure !== null && (
           <AppText variant="label" color="danger">
@@ -44,25 +39,7 @@ export function QueueItemCard({ item }: { item: QueueItem }) {
           </AppText>
         )}
       </View>
-      {item.syncState === 'failed' && (
-        <ButtonRow>
-          <Button
-            variant="outlined"
-            tone="danger"
-            label={t('common.discard')}
-            accessibilityLabel={t('sync.discardItem', { title })}
-            onPress={() => discardItem(item.id)}
-          />
-          {isRetryable(item) && (
-            <Button
-              variant="tinted"
-              label={t('common.retry')}
-              accessibilityLabel={t('sync.retryItem', { title })}
-              onPress={() => retryItem(item.id)}
-            />
-          )}
-        </ButtonRow>
-      )}
+      {item.syncState === 'failed' && <FailedItemActions item={item} />}
     </Card>
   );
 }

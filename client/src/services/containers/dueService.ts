@@ -5,7 +5,7 @@ import { dueFiltersSchema, EMPTY_FILTERS, type DueFilters, type DueState } from 
 import { loadPersistedStore } from '../storage/persistedStore';
 import type { DueService, PositionState, Store } from '../types';
 import type { UserContext } from '../userContext';
-import { filterContainers, searchContainers } from './containerFilters';
+import { filterContainers } from './containerFilters';
 import { createRankedList } from './rankedList';
 
 /** GPS noise on a parked truck must not reorder rows under the user's thumb. */
@@ -66,7 +66,5 @@ export async function loadDueList(
     store,
     setFilters: (changes) => filterStore.setState(changes),
     listDueContainers: (filters) => filterContainers(dueList.getContainers(), filters),
-    searchContainers: (searchText, maxCount) =>
-      searchContainers(containerStore.getState().items, searchText, maxCount, () => true),
   };
 }

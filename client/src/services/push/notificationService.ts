@@ -12,15 +12,13 @@ import { buildLocalNotifications } from './notificationTexts';
 
 export interface Notifier extends NotificationService {
   refreshPermission(): Promise<void>;
-  /** Prompts only while the system still would. */
-  requestPermission(): Promise<void>;
   showPushNotifications(pushNotifications: PushNotification[]): Promise<void>;
   showSyncFailure(item: QueueItem): Promise<void>;
 }
 
 export function createNotifier(context: UserContext, preferenceStore: Store<Preferences>): Notifier {
   const { i18n } = context;
-  const { notifications, push, launcher } = context.dependencies;
+  const { notifications, push } = context.dependencies;
   const store = createStore<NotificationState>(() => ({
     permissionStatus: 'undetermined',
     tappedTarget: null,
@@ -47,11 +45,6 @@ export function createNotifier(context: UserContext, preferenceStore: Store<Pref
     requestPermission,
     refreshPermission: async () => store.setState({ permissionStatus: await push.permissionStatus() }),
     clearTappedTarget: () => store.setState({ tappedTarget: null }),
-
-    async enableNotifications() {
-      if ((await push.permissionStatus()) === 'undetermined') await requestPermission();
-      else await launcher.openSettings();
-    },
 
     async showPushNotifications(pushNotifications) {
       const formatters = createFormatters(i18n, preferenceStore.getState().unitSystem);

@@ -9,7 +9,12 @@ import {
 } from '@fillway/core';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
-import { selectContainer, type ContainerState, type LocalContainer } from '../../stores/containerStore';
+import {
+  isAssignedToOther,
+  selectContainer,
+  type ContainerState,
+  type LocalContainer,
+} from '../../stores/containerStore';
 import {
   routeSchema,
   type FinishedStop,
@@ -78,11 +83,9 @@ export async function loadRouteEditor(
     if (route.source.type !== 'due') return [];
     const knownStopIds = listKnownStopIds(route);
     const now = clock.getNow().toISOString();
-    return due.listDueContainers(route.source.filters).filter(({ id, assignment }) => {
-      const isOnOtherRoute =
-        assignment !== null && assignment.driverUserId !== userId && assignment.expiresAt > now;
-      return !isOnOtherRoute && !knownStopIds.has(id);
-    });
+    return due
+      .listDueContainers(route.source.filters)
+      .filter((container) => !isAssignedToOther(container, userId, now) && !knownStopIds.has(container.id));
   }
 
   function listLaterPublishedStops(route: Route): RouteStop[] {
