@@ -9,7 +9,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createRoot } from 'react-dom/client';
 import ReactModal from 'react-modal';
 import { BrowserRouter } from 'react-router-dom';
-import { ToastContainer } from 'react-toastify';
 import { queryClient } from './api/queryClient';
 import { App } from './App';
 
@@ -21,7 +20,6 @@ createRoot(rootElement).render(
   <QueryClientProvider client={queryClient}>
     <BrowserRouter basename={import.meta.env.BASE_URL}>
       <App />
-      <ToastContainer position="bottom-right" hideProgressBar limit={3} />
     </BrowserRouter>
   </QueryClientProvider>,
 );

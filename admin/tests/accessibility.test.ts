@@ -1,22 +1,21 @@
 import axe from 'axe-core';
 import type { Page } from 'playwright-core';
-import { beforeAll, describe, expect, test } from 'vitest';
-import { launchChromium } from '../../dev/src/chromium';
+import { describe, expect } from 'vitest';
 import { publishDemoPlan, submitSignInForm } from '../../dev/src/consoleSetup';
 import { DEMO_PASSWORD, DEMO_SUPERVISOR } from '../../dev/src/demo/demoLogins';
 import { startDemoServer } from '../../dev/src/demo/demoServer';
 import { CONSOLE_SCENARIOS, showScenario, waitUntilLoaded } from '../../dev/src/screenshots/consoleScenarios';
+import { test } from './support/browser';
 
 let page: Page;
 
-beforeAll(async () => {
+test.beforeAll(async ({ browser }) => {
   const server = await startDemoServer({ port: 0, host: '127.0.0.1' });
-  const browser = await launchChromium();
   await publishDemoPlan(server.url);
-  page = await browser.newPage({ baseURL: `${server.url}/admin/` });
+  page = await browser.newPage({ baseURL: `${server.url}/admin/`, reducedMotion: 'reduce' });
   await page.addInitScript(axe.source);
   return async () => {
-    await browser.close();
+    await page.close();
     await server.close();
   };
 });
@@ -34,7 +33,7 @@ test('sign-in passes axe', async () => {
 });
 
 describe('signed in', () => {
-  beforeAll(async () => {
+  test.beforeAll(async () => {
     await page.goto('./');
     await submitSignInForm(page, DEMO_SUPERVISOR.email, DEMO_PASSWORD);
     await page.getByRole('navigation').waitFor();

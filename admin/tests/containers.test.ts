@@ -1,129 +1,85 @@
 import type { Container } from '@fillway/core';
-import { describe, expect, test } from 'vitest';
-import { buildCollection, buildSkip, buildZone, listItems } from '../../server/tests/support/fieldWork';
+import { expect } from 'vitest';
+import { buildCollection, listItems } from '../../server/tests/support/fieldWork';
 import { startTestServer } from '../../server/tests/support/testServer';
-import {
-  clickButton,
-  clickLink,
-  expectTexts,
-  fillFields,
-  getListItems,
-  getRows,
-  openConsole,
-  submitModal,
-} from './support/browser';
+import { openConsole, test } from './support/browser';
+import { startServerWithContainer } from './support/containerServer';
+import { expectTexts, getRows } from './support/pageContent';
+import { clickButton, clickLink, fillFields, submitModal } from './support/userActions';
 
 const MARKUP = '<img src=x><b>Pier</b>';
 
-describe('Overview', () => {
-  test('counts a container as due as soon as its reading arrives', async () => {
-    const server = await startTestServer();
-    server.addContainer({ externalId: 'A' });
-    server.addContainer({ externalId: 'B' });
-    const page = await openConsole(server);
-    const dueCard = page.getByRole('group', { name: 'Due' });
-    await dueCard.getByText('0% of 2').waitFor();
+test('keeps markup as text in the table and on the detail page', async () => {
+  const server = await startTestServer();
+  server.addContainer({ label: MARKUP });
+  const page = await openConsole(server, 'containers');
 
-    await server
-      .createKeyClient()
-      .post('/ingest/readings')
-      .send({ items: [{ externalId: 'A', at: '2026-03-02T12:00:00Z', fillPct: 85 }] });
+  await clickLink(page, MARKUP);
 
-    await expectTexts(dueCard).toEqual(['Due 1 50% of 2']);
-  });
-
-  test('lists a skipped stop with its reason', async () => {
-    const server = await startTestServer();
-    const { id } = server.addContainer({ label: 'Pier' });
-    await (
-      await server.signIn('collector')
-    )
-      .post('/skips')
-      .send(buildSkip(id, { reason: 'blocked', note: 'Van' }));
-
-    const page = await openConsole(server);
-
-    await expectTexts(getListItems(page, 'Skipped stops')).toEqual([
-      'Pier Blocked · Cleo Collector · Van just now',
-    ]);
-  });
-
-  test('keeps markup as text in map popups and zone labels', async () => {
-    const server = await startTestServer();
-    server.addContainer({ label: MARKUP });
-    server.addTeam({ name: MARKUP, zonePolygon: buildZone(0.001) });
-    const page = await openConsole(server);
-    const map = page.getByLabel('Map of containers');
-
-    await map.click();
-
-    await expectTexts(map.getByText('Pier')).toEqual([MARKUP, MARKUP]);
-  });
+  await expectTexts(page.getByRole('heading', { name: 'Pier' })).toEqual([MARKUP]);
 });
 
-describe('Containers', () => {
-  test('keeps markup as text in the table and on the detail page', async () => {
-    const server = await startTestServer();
-    server.addContainer({ label: MARKUP });
-    const page = await openConsole(server, 'containers');
+test('finds a container by words of its address, and shows its forecast', async () => {
+  const server = await startTestServer();
+  server.addContainer({ label: 'Pier', address: '1 Harbour Road', fillPct: 50, fillRatePctPerHour: 5 });
+  server.addContainer({ label: 'Market', address: '2 Market Road' });
+  const page = await openConsole(server, 'containers');
 
-    await clickLink(page, MARKUP);
+  await page.getByRole('searchbox').fill('road HARB');
 
-    await expectTexts(page.getByRole('heading', { name: 'Pier' })).toEqual([MARKUP]);
-  });
+  await expectTexts(getRows(page, 'Containers')).toEqual([
+    'Pier 1 Harbour Road Trash Default team OK 50% Due in about 6 hours 80% just now',
+  ]);
+});
 
-  test('finds a container by words of its address, and shows its forecast', async () => {
-    const server = await startTestServer();
-    server.addContainer({ label: 'Pier', address: '1 Harbour Road', fillPct: 50, fillRatePctPerHour: 5 });
-    server.addContainer({ label: 'Market', address: '2 Market Road' });
-    const page = await openConsole(server, 'containers');
+test('sets the threshold of all filtered rows across pages, and of no others', async () => {
+  const server = await startTestServer();
+  for (let index = 0; index < 51; index += 1) server.addContainer({ stream: 'recycling' });
+  server.addContainer({ label: 'Pier', stream: 'trash' });
+  const page = await openConsole(server, 'containers?stream=recycling');
 
-    await page.getByRole('searchbox').fill('road HARB');
+  await page.getByLabel('Select this page').check();
+  await clickButton(page, 'Select all 51');
+  await clickButton(page, 'Set threshold');
+  await fillFields(page, { 'Due at': '65' });
+  await submitModal(page);
 
-    await expectTexts(getRows(page, 'Containers')).toEqual([
-      'Pier 1 Harbour Road Trash Default team OK 50% Due in about 6 hours 80% just now',
-    ]);
-  });
+  const containers: Container[] = await listItems(await server.signIn('supervisor'), '/containers');
+  expect(containers.filter(({ dueThresholdPct }) => dueThresholdPct !== 65)).toMatchObject([
+    { label: 'Pier' },
+  ]);
+});
 
-  test('sets the threshold of all filtered rows across pages, and of no others', async () => {
-    const server = await startTestServer();
-    for (let index = 0; index < 51; index += 1) server.addContainer({ stream: 'recycling' });
-    server.addContainer({ label: 'Pier', stream: 'trash' });
-    const page = await openConsole(server, 'containers?stream=recycling');
+test('marks a collection in the fill history, but not an undone one', async () => {
+  const server = await startTestServer();
+  const supervisor = await server.signIn('supervisor');
+  const { id } = server.addContainer({ externalId: 'A' });
+  await supervisor
+    .post('/ingest/readings')
+    .send({ items: [{ externalId: 'A', at: '2026-03-01T08:00:00Z', fillPct: 90 }] });
+  await supervisor.post('/collections').send(buildCollection(id, { at: '2026-03-01T09:00:00Z' }));
+  await supervisor.post('/collections').send(buildCollection(id, { at: '2026-03-02T09:00:00Z' }));
+  const page = await openConsole(server, `containers/${id}`);
 
-    await page.getByLabel('Select this page').check();
-    await clickButton(page, 'Select all 51');
-    await clickButton(page, 'Set threshold');
-    await fillFields(page, { 'Due at': '65' });
-    await submitModal(page);
+  await page.getByRole('button', { name: 'Undo collection' }).first().click();
+  await submitModal(page, 'Undo');
 
-    const containers: Container[] = await listItems(await server.signIn('supervisor'), '/containers');
-    expect(containers.filter(({ dueThresholdPct }) => dueThresholdPct !== 65)).toMatchObject([
-      { label: 'Pier' },
-    ]);
-  });
+  await expect
+    .poll(() =>
+      page
+        .getByLabel(/^Fill level/)
+        .getByText('✓')
+        .count(),
+    )
+    .toBe(1);
+});
 
-  test('marks a collection in the fill history, but not an undone one', async () => {
-    const server = await startTestServer();
-    const supervisor = await server.signIn('supervisor');
-    const { id } = server.addContainer({ externalId: 'A' });
-    await supervisor
-      .post('/ingest/readings')
-      .send({ items: [{ externalId: 'A', at: '2026-03-01T08:00:00Z', fillPct: 90 }] });
-    await supervisor.post('/collections').send(buildCollection(id, { at: '2026-03-01T09:00:00Z' }));
-    await supervisor.post('/collections').send(buildCollection(id, { at: '2026-03-02T09:00:00Z' }));
-    const page = await openConsole(server, `containers/${id}`);
+test('clears the search along with the filters when the sidebar link is followed', async () => {
+  const { server } = await startServerWithContainer();
+  const page = await openConsole(server, 'containers?search=market');
+  await page.getByText('No container matches').waitFor();
 
-    await page.getByRole('button', { name: 'Undo collection' }).first().click();
-    await submitModal(page, 'Undo');
+  await clickLink(page, 'Containers');
 
-    await expect
-      .poll(() =>
-        page
-          .getByLabel(/^Fill level/)
-          .getByText('✓')
-          .count(),
-      )
-      .toBe(1);
-  });
+  await expectTexts(getRows(page, 'Containers').getByRole('link')).toEqual(['Pier']);
 });

@@ -1,18 +1,18 @@
 import type { Page } from 'playwright-core';
-import { expect, test } from 'vitest';
+import { expect } from 'vitest';
 import { submitSignInForm } from '../../dev/src/consoleSetup';
 import { createOrganization } from '../../server/src/services/organizationService';
 import { listStopLabels } from '../../server/tests/support/fleet';
 import { createClient, startTestServer, TEST_START_TIME } from '../../server/tests/support/testServer';
+import { openConsole, test } from './support/browser';
 import {
   chooseComboboxOption,
   chooseFile,
   clickButton,
   clickLink,
-  preparePage,
   fillFields,
   submitModal,
-} from './support/browser';
+} from './support/userActions';
 
 const SUPERVISOR = { email: 'sam@harbour.example', password: 'supervisor password' };
 const DRIVER = { email: 'dee@harbour.example', password: 'driver password' };
@@ -95,14 +95,14 @@ test('takes an empty organisation to a published plan, with no console error and
     userName: 'Sam',
     ...SUPERVISOR,
   });
-  const page = await preparePage(server);
+  const page = await openConsole(server, '', null);
   const consoleErrors: string[] = [];
   const contactedHosts = new Set<string>();
   page.on('console', (message) => message.type() === 'error' && consoleErrors.push(message.text()));
   page.on('request', (request) => contactedHosts.add(new URL(request.url()).host));
   page.on('websocket', (socket) => contactedHosts.add(new URL(socket.url()).host));
 
-  await page.goto(`${server.url}/admin/`);
+  await page.reload();
   await submitSignInForm(page, SUPERVISOR.email, SUPERVISOR.password);
   await importContainers(page);
   await drawZone(page);
@@ -120,5 +120,5 @@ test('takes an empty organisation to a published plan, with no console error and
   const route = await createClient(server.url, login.body.token).get('/me/route');
   expect(listStopLabels(route.body)).toEqual(['Pier', 'Landfill']);
   expect(consoleErrors).toEqual([]);
-  expect([...contactedHosts]).toEqual([new URL(server.url).host]);
+  expect([...contactedHosts]).toEqual([new URL(page.url()).host]);
 }, 180_000);

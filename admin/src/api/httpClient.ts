@@ -10,8 +10,14 @@ httpClient.interceptors.request.use((config) => {
   return config;
 });
 
+/** False for the late response to a request of an earlier session. */
+function isSessionRejected(error: unknown): boolean {
+  if (!isAxiosError(error) || error.status !== 401) return false;
+  return error.config?.headers.Authorization === `Bearer ${getSessionToken()}`;
+}
+
 httpClient.interceptors.response.use(undefined, (error: unknown) => {
-  if (isAxiosError(error) && error.status === 401 && getSessionToken() !== null) endSession();
+  if (isSessionRejected(error)) endSession();
   throw error;
 });
 
@@ -37,7 +43,22 @@ export async function fetchAllPages<ListPage extends Page<unknown>>(
   return pages;
 }
 
-/** Creates the entity when `id` is undefined, and updates it otherwise. */
-export function saveEntity(path: string, id: string | undefined, fields: object): Promise<unknown> {
-  return id === undefined ? httpClient.post(path, fields) : httpClient.patch(`${path}/${id}`, fields);
+/** A PATCH of only these keeps what another supervisor has meanwhile saved in the other fields. */
+export function pickChangedFields(originalFields: object, fields: object): object {
+  const originalValues = new Map(Object.entries(originalFields));
+  return Object.fromEntries(
+    Object.entries(fields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(originalValues.get(name)),
+    ),
+  );
+}
+
+/** Creates an entity when `original` is undefined, and otherwise sends the fields that differ from it. */
+export function saveEntity(
+  path: string,
+  original: { id: string } | undefined,
+  fields: object,
+): Promise<unknown> {
+  if (original === undefined) return httpClient.post(path, fields);
+  return httpClient.patch(`${path}/${original.id}`, pickChangedFields(original, fields));
 }

@@ -40,6 +40,7 @@ export function subscribeToPush(sessionToken: string, { onMessage, onDisconnect 
   function openSocket(): void {
     const subscription: SubscribeMessage = { type: 'subscribe', sessionToken };
     socket = new WebSocket(`${location.origin.replace(/^http/, 'ws')}/push`);
+    restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);
     socket.onopen = () => socket.send(JSON.stringify(subscription));
     socket.onmessage = ({ data }) => {
       restartTimer(scheduleReconnect, HEARTBEAT_TIMEOUT_MS);

@@ -42,7 +42,7 @@ export const vehiclesQuery = createListQuery<Vehicle>('/vehicles');
 export const alertRulesQuery = createListQuery<AlertRule>('/alert-rules');
 export const publishedRoutesQuery = createListQuery<PublishedRoute>('/routes');
 export const unreadAlertsQuery = createResourceQuery<AlertPage>('/alerts', { limit: 1 });
-export const openReportsQuery = createResourceQuery<Page<Report>>('/reports', { status: 'open' });
+export const openReportsQuery = createListQuery<Report>('/reports', { status: 'open' });
 export const roadsQuery = { ...createResourceQuery<Roads>('/roads'), staleTime: 'static' } as const;
 
 // A message from an unknown or uncalibrated device changes no container, so no push announces it.

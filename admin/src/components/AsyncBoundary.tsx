@@ -8,7 +8,7 @@ import { EmptyState } from './EmptyState';
 
 function ErrorState({ error, resetErrorBoundary }: FallbackProps) {
   return (
-    <div role="alert">
+    <div className="error-state" role="alert">
       <EmptyState
         icon={MdCloudOff}
         tone="red"

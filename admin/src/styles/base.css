@@ -181,3 +181,11 @@ time {
     color: var(--text);
   }
 }
+
+@media (prefers-reduced-motion: reduce) {
+  .spinner,
+  .progress-bar > span,
+  .Toastify__toast {
+    animation-duration: 0s !important;
+  }
+}

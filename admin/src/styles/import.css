@@ -48,8 +48,6 @@
   li {
     padding: 10px 14px;
     border-radius: var(--control-radius);
-    background: var(--grey-tint);
-    color: var(--grey);
   }
 
   strong {

@@ -150,7 +150,13 @@
     white-space: nowrap;
   }
 
-  /* A zone's label has no icon, and no background that would hide the containers behind it. */
+  /* A zone's label has no icon. An outline hides fewer containers than a background would. */
+  span:first-child {
+    font-size: 0.8125rem;
+    -webkit-text-stroke: 5px var(--card);
+    paint-order: stroke;
+  }
+
   svg + span {
     top: 28px;
     background: var(--card);

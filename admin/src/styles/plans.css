@@ -36,3 +36,9 @@
   font-size: 20px;
   vertical-align: middle;
 }
+
+.swatch {
+  width: 10px;
+  height: 10px;
+  border-radius: 50%;
+}

@@ -183,6 +183,10 @@
   }
 }
 
+.error-state {
+  margin: auto;
+}
+
 .empty-state-title {
   font-size: 1rem;
   font-weight: 700;
@@ -252,10 +256,4 @@
     align-items: center;
     gap: 6px;
   }
-}
-
-.swatch {
-  width: 10px;
-  height: 10px;
-  border-radius: 50%;
 }

@@ -1,5 +1,3 @@
-import type { User } from '@fillway/core';
-
 export interface Option<Value extends string = string> {
   value: Value;
   label: string;
@@ -22,13 +20,6 @@ export function listEntityOptions(entities: NamedEntity[]): Option[] {
 
 export function findEntityName(entities: NamedEntity[], id: string | null): string | undefined {
   return entities.find((entity) => entity.id === id)?.name;
-}
-
-/** Lists a disabled user only as the current driver, so that the field shows its true value. */
-export function listDriverOptions(users: User[], currentDriverId?: string | null): Option[] {
-  return users
-    .filter(({ id, isDisabled }) => !isDisabled || id === currentDriverId)
-    .map(({ id, name, isDisabled }) => ({ value: id, label: isDisabled ? `${name} (disabled)` : name }));
 }
 
 /** Browsers list one name per zone and omit UTC, so `currentTimeZone` may be missing from theirs. */

@@ -1,10 +1,12 @@
 import { useSuspenseQueries } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { MdLockOutline } from 'react-icons/md';
-import { Outlet, useLocation } from 'react-router-dom';
+import { Outlet } from 'react-router-dom';
+import { ToastContainer } from 'react-toastify';
 import { signOut, SUPERVISORS_ONLY_MESSAGE } from '../../api/auth';
 import { currentUserQuery, organizationQuery } from '../../api/queries';
 import { useLiveUpdates } from '../../hooks/useLiveUpdates';
+import { useVisitKey } from '../../hooks/useVisitKey';
 import '../../styles/layout.css';
 import { AsyncBoundary } from '../AsyncBoundary';
 import { Button } from '../Button';
@@ -16,11 +18,13 @@ import { Sidebar } from './Sidebar';
 export function ConsoleLayout({ sessionToken }: { sessionToken: string }) {
   const [{ data: user }] = useSuspenseQueries({ queries: [currentUserQuery, organizationQuery] });
   const connectionState = useLiveUpdates(sessionToken);
-  const { pathname } = useLocation();
+  const visitKey = useVisitKey();
+  const mainRef = useRef<HTMLElement>(null);
 
   useEffect(() => {
+    mainRef.current?.focus();
     window.scrollTo(0, 0);
-  }, [pathname]);
+  }, [visitKey]);
 
   // Sign-in refuses collectors; this covers a supervisor whose role changed during the session.
   if (user.role !== 'supervisor') {
@@ -33,19 +37,25 @@ export function ConsoleLayout({ sessionToken }: { sessionToken: string }) {
 
   return (
     <div className="console-layout">
-      <a className="skip-link button button-primary" href="#content">
+      <button
+        type="button"
+        className="skip-link button button-primary"
+        onClick={() => mainRef.current?.focus()}
+      >
         Skip to content
-      </a>
+      </button>
       <Sidebar />
       <Header user={user} connectionState={connectionState} />
-      <main id="content" className="page" tabIndex={-1}>
+      <main ref={mainRef} className="page" tabIndex={-1}>
         {connectionState === 'disconnected' && (
           <Notice tone="amber">The connection to the server is lost, so this page may be out of date.</Notice>
         )}
-        <AsyncBoundary key={pathname}>
+        <AsyncBoundary key={visitKey}>
           <Outlet />
         </AsyncBoundary>
       </main>
+      {/* Inside the layout, so that a toast ends with the session that it belongs to. */}
+      <ToastContainer position="top-center" hideProgressBar />
     </div>
   );
 }

@@ -15,7 +15,7 @@ function NavigationCount({ count = 0, suffix }: { count?: number; suffix: string
 
 export function Sidebar() {
   const unreadAlertCount = useQuery(unreadAlertsQuery).data?.unreadCount;
-  const openReportCount = useQuery(openReportsQuery).data?.items.length;
+  const openReportCount = useQuery(openReportsQuery).data?.length;
 
   return (
     <div className="sidebar">

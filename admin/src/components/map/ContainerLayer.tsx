@@ -1,27 +1,46 @@
 import type { Container, ContainerStatus } from '@fillway/core';
 import { useMemo, useState } from 'react';
-import { ACCENT_COLORS } from '../../constants/colors';
+import { ACCENT_COLORS, type Tone } from '../../constants/colors';
 import { STATUS_DISPLAYS, STREAM_DISPLAYS } from '../../constants/displays';
+import type { Shape } from '../../constants/shapes';
 import { formatAddress, formatPercent } from '../../utils/format';
 import { Badge } from '../Badge';
 import { Summary } from '../Summary';
-import { DotLayer, type Dot } from './DotLayer';
+import type { Dot } from './dotDrawing';
+import { DotLayer } from './DotLayer';
 import { MapPopup } from './MapPopup';
 
-/** The most urgent status is drawn last, on top. */
-const DRAWING_ORDER: ContainerStatus[] = ['offline', 'ok', 'collected', 'due', 'overflow'];
-/** Size repeats what colour says, for users who cannot tell red from green. */
-const DOT_SCALES: Partial<Record<ContainerStatus, number>> = { due: 1.3, overflow: 1.7 };
+interface StatusSymbol {
+  label: string;
+  statuses: ContainerStatus[];
+  tone: Tone;
+  shape: Shape;
+  extraRadiusPx: number;
+}
+
+/** Most urgent first. Shape and size repeat the colour, for users who cannot tell red from green. */
+export const STATUS_SYMBOLS: StatusSymbol[] = [
+  { label: 'Overflow', statuses: ['overflow'], tone: 'red', shape: 'triangle', extraRadiusPx: 2.5 },
+  { label: 'Due', statuses: ['due'], tone: 'amber', shape: 'square', extraRadiusPx: 0.6 },
+  {
+    label: 'OK or collected',
+    statuses: ['ok', 'collected'],
+    tone: 'green',
+    shape: 'circle',
+    extraRadiusPx: 0,
+  },
+  { label: 'Offline', statuses: ['offline'], tone: 'grey', shape: 'ring', extraRadiusPx: 0.3 },
+];
 /** Containers often stand side by side, where no zoom level separates them. */
 const MAX_POPUP_CONTAINER_COUNT = 3;
 
+/** The most urgent dots come last, so they are drawn on top. */
 function createStatusDots(containers: Container[]): Dot[] {
-  return DRAWING_ORDER.flatMap((status) => {
-    const color = ACCENT_COLORS[STATUS_DISPLAYS[status].tone];
-    return containers
-      .filter((container) => container.status === status)
-      .map(({ id, lat, lng }) => ({ id, lat, lng, color, scale: DOT_SCALES[status] }));
-  });
+  return STATUS_SYMBOLS.toReversed().flatMap(({ statuses, tone, shape, extraRadiusPx }) =>
+    containers
+      .filter(({ status }) => statuses.includes(status))
+      .map(({ id, lat, lng }) => ({ id, lat, lng, color: ACCENT_COLORS[tone], shape, extraRadiusPx })),
+  );
 }
 
 export function ContainerLayer({ containers }: { containers: Container[] }) {

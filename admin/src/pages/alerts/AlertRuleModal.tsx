@@ -47,13 +47,15 @@ export function AlertRuleModal({ rule, teams, onClose }: AlertRuleModalProps) {
   const { control, setValue } = form;
   const [eventType, scopeType] = useWatch({ control, name: ['eventType', 'scopeType'] });
   const range = THRESHOLD_RANGES[eventType];
+  // The editable fields are always sent together: a new eventType without a threshold resets the threshold.
+  const originalFields = rule && { id: rule.id, enabled: rule.enabled };
 
   return (
     <FormModal
       title={rule ? `Edit ${rule.name}` : 'New rule'}
       form={form}
       successMessage="Rule saved"
-      onSubmit={(values) => saveEntity('/alert-rules', rule?.id, values)}
+      onSubmit={(values) => saveEntity('/alert-rules', originalFields, values)}
       onClose={onClose}
     >
       <TextField control={control} name="name" label="Name" />

@@ -22,7 +22,10 @@ import { describeThreshold, listRecipientOptions } from './alertText';
 function describeCondition({ eventType, threshold }: AlertRule): string {
   const { label } = EVENT_DISPLAYS[eventType];
   const thresholdText = describeThreshold(eventType, threshold);
-  return thresholdText === null ? label : `${label}, from ${thresholdText}`;
+  if (thresholdText === null) return label;
+  return eventType === 'low_battery'
+    ? `${label}, ${thresholdText} or less`
+    : `${label}, from ${thresholdText}`;
 }
 
 export function AlertRulesPage() {

@@ -1,4 +1,3 @@
-import { STREAMS } from '@fillway/core';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { useDeferredValue, useState } from 'react';
 import { MdDeleteOutline, MdSearchOff, MdUploadFile } from 'react-icons/md';
@@ -7,11 +6,13 @@ import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { EmptyState } from '../../components/EmptyState';
 import { SearchFilter, SelectFilter } from '../../components/Filters';
-import { STATUS_DISPLAYS, STREAM_DISPLAYS } from '../../constants/displays';
+import { ScopeFilters } from '../../components/ScopeFilters';
+import { STATUS_DISPLAYS } from '../../constants/displays';
 import { useContainers } from '../../hooks/useContainers';
+import { useScopeParams } from '../../hooks/useScopeParams';
 import { useSearchParam } from '../../hooks/useSearchParam';
 import '../../styles/containers.css';
-import { listEntityOptions, listEnumOptions } from '../../utils/options';
+import { listEnumOptions } from '../../utils/options';
 import { ContainerTable } from './ContainerTable';
 import { useContainerRows, type ContainerFilter, type ContainerSort } from './useContainerRows';
 
@@ -27,11 +28,7 @@ export function ContainersPage() {
     'status',
     STATUS_OPTIONS.map(({ value }) => value),
   );
-  const [stream, setStream] = useSearchParam('stream', STREAMS);
-  const [teamId, setTeamId] = useSearchParam(
-    'teamId',
-    teams.map(({ id }) => id),
-  );
+  const { stream, teamId } = useScopeParams();
   const [sort, setSort] = useState<ContainerSort>({ field: 'fillPct', direction: 'descending' });
   const filter: ContainerFilter = { searchText: useDeferredValue(searchText), status, stream, teamId };
   const rows = useContainerRows(containers, filter, sort);
@@ -72,20 +69,7 @@ export function ContainersPage() {
           value={status}
           onChange={setStatus}
         />
-        <SelectFilter
-          label="Stream"
-          allLabel="All streams"
-          options={listEnumOptions(STREAM_DISPLAYS)}
-          value={stream}
-          onChange={setStream}
-        />
-        <SelectFilter
-          label="Zone"
-          allLabel="All zones"
-          options={listEntityOptions(teams)}
-          value={teamId}
-          onChange={setTeamId}
-        />
+        <ScopeFilters />
       </div>
       {rows.length === 0 ? (
         <EmptyState

@@ -49,7 +49,13 @@ function Readings({ container, fromMs }: { container: Container; fromMs: number 
         dueThresholdPct={container.dueThresholdPct}
         fromMs={fromMs}
       />
-      <Legend labels={{ blue: 'Fill level', amber: 'Due threshold', green: 'Collection' }} />
+      <Legend
+        items={[
+          { label: 'Fill level', tone: 'blue' },
+          { label: 'Due threshold', tone: 'amber' },
+          { label: 'Collection', tone: 'green' },
+        ]}
+      />
     </div>
   );
 }

@@ -1,8 +1,9 @@
 import { DEFAULT_DUE_THRESHOLD_PCT } from '@fillway/core';
-import { useState } from 'react';
+import { Suspense, useState } from 'react';
 import { MdTune } from 'react-icons/md';
 import { Button } from '../../components/Button';
 import { formatCount, formatNumber } from '../../utils/format';
+import { NewPlanButton } from '../plans/NewPlanButton';
 import { ThresholdModal } from './ThresholdModal';
 
 interface SelectionActionsProps {
@@ -19,6 +20,9 @@ export function SelectionActions({ containerIds, rowCount, onSelectAll, onClear 
       <Button variant="primary" icon={MdTune} onClick={() => setIsEditing(true)}>
         Set threshold
       </Button>
+      <Suspense>
+        <NewPlanButton containerIds={containerIds} />
+      </Suspense>
       <strong className="selection-count">{formatNumber(containerIds.length)} selected</strong>
       {containerIds.length < rowCount && (
         <Button variant="text" onClick={onSelectAll}>

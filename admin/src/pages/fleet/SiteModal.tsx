@@ -35,7 +35,7 @@ export function SiteModal({ site, onClose }: { site?: Site; onClose: () => void 
       isWide
       form={form}
       successMessage="Site saved"
-      onSubmit={(values) => saveEntity('/sites', site?.id, values)}
+      onSubmit={(values) => saveEntity('/sites', site, values)}
       onClose={onClose}
     >
       <div className="site-editor">

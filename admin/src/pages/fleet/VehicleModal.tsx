@@ -8,7 +8,8 @@ import { NumberField } from '../../components/form/NumberField';
 import { SelectField } from '../../components/form/SelectField';
 import { TextField } from '../../components/form/TextField';
 import { STREAM_DISPLAYS } from '../../constants/displays';
-import { listDriverOptions, listEntityOptions, listEnumOptions } from '../../utils/options';
+import { listDriverOptions } from '../../utils/drivers';
+import { listEntityOptions, listEnumOptions } from '../../utils/options';
 
 const NEW_VEHICLE = {
   name: '',
@@ -37,7 +38,7 @@ export function VehicleModal({ vehicle, depots, users, onClose }: VehicleModalPr
       title={vehicle ? `Edit ${vehicle.name}` : 'Add vehicle'}
       form={form}
       successMessage="Vehicle saved"
-      onSubmit={(values) => saveEntity('/vehicles', vehicle?.id, values)}
+      onSubmit={(values) => saveEntity('/vehicles', vehicle, values)}
       onClose={onClose}
     >
       <TextField control={control} name="name" label="Name" />
@@ -67,7 +68,7 @@ export function VehicleModal({ vehicle, depots, users, onClose }: VehicleModalPr
           label="Driver"
           nullLabel="No driver"
           options={listDriverOptions(users, vehicle?.driverUserId)}
-          hint="Needed to publish its route"
+          hint="Gets the routes published from now on"
         />
       </div>
     </FormModal>

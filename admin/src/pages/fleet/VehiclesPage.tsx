@@ -13,6 +13,7 @@ import { PageToolbar } from '../../components/PageToolbar';
 import { Summary } from '../../components/Summary';
 import { Table, type Column } from '../../components/Table';
 import { STREAM_DISPLAYS } from '../../constants/displays';
+import { describeDriver } from '../../utils/drivers';
 import { formatDuration, formatLiters } from '../../utils/format';
 import { findEntityName } from '../../utils/options';
 import { VehicleModal } from './VehicleModal';
@@ -31,7 +32,7 @@ export function VehiclesPage() {
         <Summary
           leading={<IconTile icon={MdLocalShipping} tone="grey" />}
           title={name}
-          subtitle={findEntityName(users, driverUserId) ?? 'No driver'}
+          subtitle={describeDriver(users, driverUserId)}
         />
       ),
     },

@@ -7,6 +7,8 @@ import { FIELD_LABELS } from './importText';
 
 type PreviewRow = NonNullable<ImportResult['preview']>[number];
 
+const LOSS_LABELS = ['Removed', 'Rejected'];
+
 const ERROR_COLUMNS: Column<RowError>[] = [
   { title: 'Row', renderCell: ({ rowNumber }) => rowNumber },
   { title: 'Field', renderCell: ({ field }) => FIELD_LABELS[field] ?? NO_VALUE },
@@ -42,7 +44,7 @@ export function ImportCounts({ result }: { result: ImportResult }) {
     <>
       <ul className="import-counts" aria-label="Rows by outcome">
         {Object.entries(getCountsByLabel(result)).map(([label, count]) => (
-          <li key={label}>
+          <li key={label} className={count > 0 && LOSS_LABELS.includes(label) ? 'tone-red' : 'tone-grey'}>
             <strong>{formatNumber(count)}</strong> {label}
           </li>
         ))}

@@ -17,8 +17,13 @@ import { formatNumber, joinDetails } from '../../utils/format';
 
 const ROW_COUNT = 4;
 
+function RemainderRow({ totalCount }: { totalCount: number }) {
+  if (totalCount <= ROW_COUNT) return null;
+  return <li className="muted">and {formatNumber(totalCount - ROW_COUNT)} more</li>;
+}
+
 export function OpenReports() {
-  const reports = useSuspenseQuery(openReportsQuery).data.items;
+  const reports = useSuspenseQuery(openReportsQuery).data;
   if (reports.length === 0) {
     return (
       <EmptyState
@@ -37,6 +42,7 @@ export function OpenReports() {
           <Badge {...REPORT_TYPE_DISPLAYS[report.type]} />
         </li>
       ))}
+      <RemainderRow totalCount={reports.length} />
     </ul>
   );
 }
@@ -75,9 +81,7 @@ export function UnconfirmedCollections({ containers }: { containers: Container[]
           <FillLevel container={container} />
         </li>
       ))}
-      {unconfirmedContainers.length > ROW_COUNT && (
-        <li className="muted">and {formatNumber(unconfirmedContainers.length - ROW_COUNT)} more</li>
-      )}
+      <RemainderRow totalCount={unconfirmedContainers.length} />
     </ul>
   );
 }

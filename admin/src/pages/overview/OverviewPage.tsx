@@ -3,7 +3,7 @@ import { teamsQuery } from '../../api/queries';
 import { LinkButton } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Legend } from '../../components/Legend';
-import { ContainerLayer } from '../../components/map/ContainerLayer';
+import { ContainerLayer, STATUS_SYMBOLS } from '../../components/map/ContainerLayer';
 import { MapView } from '../../components/map/MapView';
 import { ZoneLayer } from '../../components/map/ZoneLayer';
 import { useContainers } from '../../hooks/useContainers';
@@ -32,12 +32,7 @@ export function OverviewPage() {
       {checklist}
       <StatusCards containers={containers} />
       <div className="overview-map-row">
-        <Card
-          title="Map"
-          actions={
-            <Legend labels={{ red: 'Overflow', amber: 'Due', green: 'OK or collected', grey: 'Offline' }} />
-          }
-        >
+        <Card title="Map" actions={<Legend items={STATUS_SYMBOLS} />}>
           <MapView label="Map of containers" fitPositions={containers}>
             <ZoneLayer teams={teams} />
             <ContainerLayer containers={containers} />

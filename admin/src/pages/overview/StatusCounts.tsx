@@ -12,6 +12,11 @@ function countByStatus(containers: Container[]): Record<ContainerStatus, number>
   return counts;
 }
 
+function describeShare(count: number, totalCount: number): string {
+  const sharePct = (100 * count) / totalCount;
+  return `${count > 0 && sharePct < 1 ? '<1%' : formatPercent(sharePct)} of ${formatNumber(totalCount)}`;
+}
+
 export function StatusCards({ containers }: { containers: Container[] }) {
   const counts = countByStatus(containers);
   return (
@@ -21,7 +26,7 @@ export function StatusCards({ containers }: { containers: Container[] }) {
           key={status}
           {...STATUS_DISPLAYS[status]}
           value={formatNumber(counts[status])}
-          caption={`${formatPercent((100 * counts[status]) / containers.length)} of ${formatNumber(containers.length)}`}
+          caption={describeShare(counts[status], containers.length)}
           to={`/containers?status=${status}`}
         />
       ))}

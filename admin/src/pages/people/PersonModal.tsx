@@ -44,7 +44,7 @@ export function PersonModal({ user, teams, onClose }: PersonModalProps) {
       title={user ? `Edit ${user.name}` : 'Add person'}
       form={form}
       successMessage="Person saved"
-      onSubmit={(values) => saveEntity('/users', user?.id, values)}
+      onSubmit={(values) => saveEntity('/users', user, values)}
       onClose={onClose}
     >
       <div className="field-row">

@@ -1,24 +1,21 @@
-import { publishedRouteChangesSchema, summarizeRoute, type PublishedRoute, type User } from '@fillway/core';
-import { zodResolver } from '@hookform/resolvers/zod';
+import { summarizeRoute, type PublishedRoute } from '@fillway/core';
 import { useSuspenseQueries } from '@tanstack/react-query';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { MdLocalShipping, MdRemoveCircleOutline, MdSwapHoriz } from 'react-icons/md';
 import { httpClient } from '../../api/httpClient';
 import { publishedRoutesQuery, usersQuery } from '../../api/queries';
 import { IconButton } from '../../components/Button';
 import { ConfirmModal } from '../../components/ConfirmModal';
 import { EmptyState } from '../../components/EmptyState';
-import { FormModal } from '../../components/form/FormModal';
-import { SelectField } from '../../components/form/SelectField';
 import { IconTile } from '../../components/IconTile';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Summary } from '../../components/Summary';
 import { Table, type Column } from '../../components/Table';
 import { RelativeTime } from '../../components/Time';
 import { STREAM_DISPLAYS } from '../../constants/displays';
+import { describeDriver } from '../../utils/drivers';
 import { joinDetails } from '../../utils/format';
-import { listDriverOptions } from '../../utils/options';
+import { ReassignModal } from './ReassignModal';
 
 function RouteProgress({ route }: { route: PublishedRoute }) {
   const { containerCount, finishedCount, skippedCount, progressPct } = summarizeRoute(route);
@@ -32,39 +29,6 @@ function RouteProgress({ route }: { route: PublishedRoute }) {
       </p>
       <ProgressBar label={`Progress of ${route.vehicleName}`} valuePct={progressPct} />
     </>
-  );
-}
-
-function ReassignModal({
-  route,
-  users,
-  onClose,
-}: {
-  route: PublishedRoute;
-  users: User[];
-  onClose: () => void;
-}) {
-  const form = useForm({
-    resolver: zodResolver(publishedRouteChangesSchema),
-    defaultValues: { driverUserId: route.driverUserId ?? '' },
-  });
-  return (
-    <FormModal
-      title={`Reassign the route of ${route.vehicleName}`}
-      description="The remaining stops move to the new driver’s phone."
-      form={form}
-      submitLabel="Reassign"
-      successMessage="Route reassigned"
-      onSubmit={(changes) => httpClient.patch(`/routes/${route.id}`, changes)}
-      onClose={onClose}
-    >
-      <SelectField
-        control={form.control}
-        name="driverUserId"
-        label="Driver"
-        options={listDriverOptions(users, route.driverUserId)}
-      />
-    </FormModal>
   );
 }
 
@@ -87,12 +51,12 @@ export function CrewProgress() {
   const columns: Column<PublishedRoute>[] = [
     {
       title: 'Crew',
-      renderCell: ({ vehicleName, driverName, stream, planId }) => (
+      renderCell: ({ vehicleName, driverUserId, stream, planId }) => (
         <Summary
           leading={<IconTile {...STREAM_DISPLAYS[stream]} />}
           title={vehicleName}
           to={`/plans/${planId}`}
-          subtitle={driverName}
+          subtitle={describeDriver(users, driverUserId)}
         />
       ),
     },

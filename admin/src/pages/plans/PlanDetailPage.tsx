@@ -104,13 +104,13 @@ export function PlanDetailPage() {
           <PlanWithoutRoutes plan={plan} />
         </Card>
       )}
-      {plan.unassignedContainers.length > 0 && (
+      {plan.unassignedContainers.length > 0 && plan.status !== 'cancelled' && (
         <UnassignedContainers containers={plan.unassignedContainers} />
       )}
       {isPublishing && (
         <ConfirmModal
           title={`Publish ${formatCount(plan.routes.length, 'route')}?`}
-          description="Each driver receives the route on their phone. It replaces that vehicle’s current route."
+          description="Each driver receives the route on their phone. The current routes of all the plan’s vehicles end, also of those that it leaves unused."
           confirmLabel="Publish"
           variant="primary"
           successMessage="Plan published"

@@ -24,7 +24,7 @@ function PlanTotals({ plan }: { plan: Plan }) {
   return (
     <div className="stat-grid">
       <StatCard
-        label="Containers"
+        label="Containers planned"
         tone="blue"
         icon={MdDeleteOutline}
         value={formatNumber(plannedCount)}
@@ -63,7 +63,7 @@ export function PlanRoutes({ plan }: { plan: Plan }) {
     <>
       <PlanTotals plan={plan} />
       <div className="list-and-map plan-routes">
-        <Card title="Routes" description="Select one to see its stops.">
+        <Card title="Routes" description="Select one to list its stops below the map.">
           <ul className="route-list">
             {plan.routes.map((route, routeIndex) => (
               <li key={route.vehicleId}>

@@ -34,8 +34,12 @@ function PlanHistory() {
       renderCell: ({ id, createdAt }) => <Summary title={formatDateTime(createdAt, timeZone)} to={id} />,
     },
     { title: 'Status', renderCell: ({ status }) => <Badge {...PLAN_STATUS_DISPLAYS[status]} /> },
-    { title: 'Vehicles', kind: 'number', renderCell: ({ vehicleCount }) => vehicleCount },
-    { title: 'Containers', kind: 'number', renderCell: ({ containerCount }) => formatNumber(containerCount) },
+    { title: 'Vehicles chosen', kind: 'number', renderCell: ({ vehicleCount }) => vehicleCount },
+    {
+      title: 'Containers to plan',
+      kind: 'number',
+      renderCell: ({ containerCount }) => formatNumber(containerCount),
+    },
     { title: 'Driving', kind: 'number', renderCell: ({ drivingSeconds }) => formatDuration(drivingSeconds) },
     { title: 'Versus nearest-first', kind: 'number', renderCell: describeSaving },
   ];

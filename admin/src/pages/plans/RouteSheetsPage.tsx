@@ -1,4 +1,4 @@
-import type { PlanRoute } from '@fillway/core';
+import type { Plan, PlanRoute, PublishedRoute } from '@fillway/core';
 import { useSuspenseQuery } from '@tanstack/react-query';
 import { MdOutlinePrint } from 'react-icons/md';
 import { publishedRoutesQuery } from '../../api/queries';
@@ -24,23 +24,26 @@ function describeRoute({ driverName, stream, depot, durationSeconds }: PlanRoute
   );
 }
 
+/** After publishing, only the current routes: a stop that has left them may now be another crew's. */
+function listPrintableRoutes(plan: Plan, publishedRoutes: PublishedRoute[]): PlanRoute[] {
+  return plan.status === 'ready' ? plan.routes : publishedRoutes.filter(({ planId }) => planId === plan.id);
+}
+
 export function RouteSheetsPage() {
   const plan = usePlan();
   const { data: publishedRoutes } = useSuspenseQuery(publishedRoutesQuery);
-  const vehicleOptions = plan.routes.map((route) => ({ value: route.vehicleId, label: route.vehicleName }));
+  const printableRoutes = listPrintableRoutes(plan, publishedRoutes);
+  const vehicleOptions = printableRoutes.map((route) => ({
+    value: route.vehicleId,
+    label: route.vehicleName,
+  }));
   const [selectedId, setSelectedId] = useSearchParam(
     'vehicleId',
     vehicleOptions.map(({ value }) => value),
   );
-  // The published route omits stops that a later plan gave to another crew.
-  const routes = plan.routes
-    .filter(({ vehicleId }) => selectedId === undefined || vehicleId === selectedId)
-    .map(
-      (route) =>
-        publishedRoutes.find(
-          ({ planId, vehicleId }) => planId === plan.id && vehicleId === route.vehicleId,
-        ) ?? route,
-    );
+  const routes = printableRoutes.filter(
+    ({ vehicleId }) => selectedId === undefined || vehicleId === selectedId,
+  );
 
   return (
     <>
@@ -62,7 +65,11 @@ export function RouteSheetsPage() {
         </Button>
       </DetailHeading>
       {routes.length === 0 && (
-        <EmptyState icon={MdOutlinePrint} title="Nothing to print" message="This plan has no routes." />
+        <EmptyState
+          icon={MdOutlinePrint}
+          title="Nothing to print"
+          message="No crew has a route of this plan now."
+        />
       )}
       <div className="stack route-sheets">
         {routes.map((route) => (

@@ -12,6 +12,7 @@ export const UNASSIGNED_REASON_LABELS: Record<Plan['unassignedContainers'][numbe
 /** Compares the driving time with that of the nearest-neighbour baseline. */
 export function describeSaving({ drivingSeconds, baselineDrivingSeconds }: PlanSummary): string {
   if (!drivingSeconds || !baselineDrivingSeconds) return NO_VALUE;
-  const savingPct = 100 * (1 - drivingSeconds / baselineDrivingSeconds);
+  const savingPct = Math.round(100 * (1 - drivingSeconds / baselineDrivingSeconds));
+  if (savingPct === 0) return 'The same';
   return `${formatPercent(Math.abs(savingPct))} ${savingPct < 0 ? 'more' : 'less'}`;
 }

@@ -1,8 +1,8 @@
-import { LIMITS, organizationChangesSchema, passwordChangeSchema } from '@fillway/core';
+import { LIMITS, organizationChangesSchema, passwordChangeSchema, type Organization } from '@fillway/core';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { toast } from 'react-toastify';
-import { httpClient } from '../../api/httpClient';
+import { httpClient, pickChangedFields } from '../../api/httpClient';
 import { ComboboxField } from '../../components/form/ComboboxField';
 import { NumberField } from '../../components/form/NumberField';
 import { TextField } from '../../components/form/TextField';
@@ -18,8 +18,15 @@ function OrganizationForm() {
   const { control, formState } = form;
   const submitForm = useFormSubmission(
     form,
-    (values) => httpClient.patch('/organization', values),
-    () => toast.success('Settings saved'),
+    (values) =>
+      httpClient.patch<Organization>(
+        '/organization',
+        pickChangedFields(formState.defaultValues ?? {}, values),
+      ),
+    ({ data }) => {
+      form.reset(data);
+      toast.success('Settings saved');
+    },
   );
 
   return (

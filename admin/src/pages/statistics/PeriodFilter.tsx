@@ -1,25 +1,11 @@
-import { TZDate } from '@date-fns/tz';
-import { format, subDays } from 'date-fns';
 import { useState } from 'react';
 import { SegmentedFilter } from '../../components/Filters';
 import { useOrganization } from '../../hooks/useOrganization';
+import { getRecentPeriod, type Period } from './usePeriod';
 
-const DATE_FORMAT = 'yyyy-MM-dd';
 /** A date input reports the years 0002, 0020 and 0202 while 2026 is being typed. */
 const MIN_DATE = '2000-01-01';
 const DAY_COUNT_OPTIONS = ['7', '30', '90'].map((value) => ({ value, label: `${value} days` }));
-
-/** Both dates are included. */
-interface Period {
-  from: string;
-  to: string;
-}
-
-/** The period that ends today in `timeZone`. */
-export function getRecentPeriod(dayCount: number, timeZone: string): Period {
-  const today = TZDate.tz(timeZone);
-  return { from: format(subDays(today, dayCount - 1), DATE_FORMAT), to: format(today, DATE_FORMAT) };
-}
 
 function isValidPeriod({ from, to }: Period): boolean {
   return from >= MIN_DATE && from <= to;

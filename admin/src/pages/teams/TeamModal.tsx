@@ -25,7 +25,7 @@ export function TeamModal({ team, teams, onClose }: TeamModalProps) {
       isWide
       form={form}
       successMessage="Team saved"
-      onSubmit={(values) => saveEntity('/teams', team?.id, values)}
+      onSubmit={(values) => saveEntity('/teams', team, values)}
       onClose={onClose}
     >
       <TextField control={form.control} name="name" label="Name" />
