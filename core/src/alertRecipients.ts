@@ -1,8 +1,8 @@
 import { type Role, ROLES } from './schemas/account';
 import { EVENT_TYPES, type EventType } from './schemas/alert';
 
-/** More alerts than this for one user from one request become one summary push. */
-const MAX_SEPARATE_PUSH_COUNT = 5;
+/** More alerts than this for one user from one request become one summary push. Fires do not count. */
+export const MAX_SEPARATE_PUSH_COUNT = 5;
 
 const TEAM_PREFIX = 'team:';
 
@@ -24,28 +24,17 @@ interface AlertEvent {
   eventType: EventType;
 }
 
-interface PushSelection<Event> {
-  separateAlerts: Event[];
-  /** The number of alerts that one summary push stands for; 0 when there is no summary. */
-  summarizedCount: number;
-}
-
 function isMoreUrgent(alert: AlertEvent, other: AlertEvent): boolean {
   return EVENT_TYPES.indexOf(alert.eventType) < EVENT_TYPES.indexOf(other.eventType);
 }
 
-/** Decides what one user is sent for the alerts of one request. A fire is never folded into a summary. */
-export function selectPushes<Event extends AlertEvent>(alerts: Event[]): PushSelection<Event> {
+/** One reading gives a user one push: that of its most urgent alert. */
+export function selectPushedAlerts<Event extends AlertEvent>(alerts: Event[]): Event[] {
   const alertByReading = new Map<string, Event>();
   for (const alert of alerts) {
     const readingKey = `${alert.containerId} ${alert.at}`;
     const selected = alertByReading.get(readingKey);
     if (selected === undefined || isMoreUrgent(alert, selected)) alertByReading.set(readingKey, alert);
   }
-  const separateAlerts = [...alertByReading.values()];
-  const fireAlerts = separateAlerts.filter(({ eventType }) => eventType === 'high_temperature');
-  const summarizedCount = separateAlerts.length - fireAlerts.length;
-  return summarizedCount > MAX_SEPARATE_PUSH_COUNT
-    ? { separateAlerts: fireAlerts, summarizedCount }
-    : { separateAlerts, summarizedCount: 0 };
+  return [...alertByReading.values()];
 }

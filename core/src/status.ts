@@ -14,12 +14,16 @@ export interface StatusFacts extends Pick<
   lastCollection: Pick<LastCollection, 'at' | 'confirmedAt'> | null;
 }
 
+function computeOfflineAfterMs(lastReadingAt: string | null, sensorTimeoutHours: number): number {
+  return lastReadingAt === null ? -Infinity : Date.parse(lastReadingAt) + sensorTimeoutHours * HOUR_MS;
+}
+
 export function isSensorOffline(
   lastReadingAt: string | null,
   sensorTimeoutHours: number,
   now: Date,
 ): boolean {
-  return lastReadingAt === null || computeElapsedMs(lastReadingAt, now) > sensorTimeoutHours * HOUR_MS;
+  return now.getTime() > computeOfflineAfterMs(lastReadingAt, sensorTimeoutHours);
 }
 
 /** A full container stays `due` or `overflow` after its sensor times out, because it still needs emptying. */
@@ -33,6 +37,14 @@ export function computeStatus(
   if (container.isOverflowReported || (fillPct !== null && fillPct >= OVERFLOW_PCT)) return 'overflow';
   if (fillPct !== null && fillPct >= container.dueThresholdPct) return 'due';
   return isSensorOffline(container.lastReadingAt, sensorTimeoutHours, now) ? 'offline' : 'ok';
+}
+
+/** The last time at which `status` holds if no fact changes. Time alone changes only `ok`, to `offline`. */
+export function computeStatusExpiryMs(
+  { status, lastReadingAt }: Pick<Container, 'status' | 'lastReadingAt'>,
+  sensorTimeoutHours: number,
+): number {
+  return status === 'ok' ? computeOfflineAfterMs(lastReadingAt, sensorTimeoutHours) : Infinity;
 }
 
 export function needsEmptying(status: ContainerStatus): boolean {

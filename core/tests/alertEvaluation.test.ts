@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createMeasurement, DAY_MS, evaluateRule, MINUTE_MS, selectPushes } from '../src';
+import { createMeasurement, DAY_MS, evaluateRule, MINUTE_MS, selectPushedAlerts } from '../src';
 
 const ACTIVE_STATE = { firedAtMs: 0, clearingSinceMs: null };
 
@@ -47,10 +47,10 @@ test.each([
 test('the first of two equally urgent alerts for one reading is pushed', () => {
   const alert = { containerId: 'container-1', at: '2026-03-02T12:00:00.000Z', eventType: 'overflow' };
 
-  const { separateAlerts } = selectPushes([
+  const pushedAlerts = selectPushedAlerts([
     { ...alert, id: 'first' },
     { ...alert, id: 'second' },
   ]);
 
-  expect(separateAlerts).toMatchObject([{ id: 'first' }]);
+  expect(pushedAlerts).toMatchObject([{ id: 'first' }]);
 });

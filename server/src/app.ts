@@ -8,6 +8,9 @@ import { rejectUnknownRoute, sendError } from './middleware/errorHandler';
 import { createRouter } from './routes';
 import { webhookRoutes } from './routes/webhookRoutes';
 
+// Each chunk of output waits for one iteration of the event loop.
+const COMPRESSION_CHUNK_BYTES = 128 * 1024;
+
 const setSecurityHeaders = helmet({
   contentSecurityPolicy: {
     directives: {
@@ -25,7 +28,8 @@ const setSecurityHeaders = helmet({
 // Every phone downloads every container change, so the fastest levels are used.
 const compressResponse = compression({
   level: constants.Z_BEST_SPEED,
-  brotli: { params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
+  chunkSize: COMPRESSION_CHUNK_BYTES,
+  brotli: { chunkSize: COMPRESSION_CHUNK_BYTES, params: { [constants.BROTLI_PARAM_QUALITY]: 1 } },
 });
 
 /** `middleware` runs before every route except the webhooks. */

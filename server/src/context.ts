@@ -3,11 +3,12 @@ import type { Request } from 'express';
 import type { Logger } from 'pino';
 import type { Config } from './config';
 import type { Database } from './database/connection';
+import type { GroupCommitter } from './database/groupCommitter';
 import { ForbiddenError } from './errors';
 import type { PlanRunner } from './planning/planRunner';
 import type { PushHub } from './push/pushHub';
 import type { TravelTimeClient } from './roads/travelTimeClient';
-import type { ContainerSyncState } from './services/containerSyncService';
+import type { SyncState } from './sync/syncState';
 
 export interface AppDependencies {
   database: Database;
@@ -19,7 +20,8 @@ export interface AppDependencies {
 /** The dependencies and the in-memory state of one server. */
 export interface AppContext extends AppDependencies {
   pushHub: PushHub;
-  containerSync: ContainerSyncState;
+  groupCommitter: GroupCommitter;
+  syncState: SyncState;
   planRunner: PlanRunner;
   travelTimeClient: TravelTimeClient;
   runningImports: Set<{ orgId: string; importId: string | undefined; progress: ImportProgress }>;

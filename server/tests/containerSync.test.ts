@@ -120,6 +120,33 @@ describe('a delta sync', () => {
     expect((await getDelta()).items).toMatchObject([{ id: 'a', status: 'offline' }]);
   });
 
+  test('has the status that follows from a changed sensor timeout', async () => {
+    const { server, client, getDelta } = await startSyncedSession();
+    await client.patch('/containers/a').send({ dueThresholdPct: 90 });
+    server.advanceTime(7 * HOUR_MS);
+    await getDelta();
+
+    await client.patch('/organization').send({ sensorTimeoutHours: 24 });
+
+    expect((await getDelta()).items).toMatchObject([{ id: 'a', status: 'ok' }]);
+  });
+
+  test('has a container that was created after the previous sync', async () => {
+    const { server, getDelta } = await startSyncedSession();
+
+    server.addContainer({ id: 'd' });
+
+    expect((await getDelta()).items).toMatchObject([{ id: 'd' }]);
+  });
+
+  test('omits a change that was rolled back', async () => {
+    const { client, getDelta } = await startSyncedSession();
+
+    await client.patch('/containers').send({ containerIds: ['a', 'x'], dueThresholdPct: 40 });
+
+    expect((await getDelta()).items).toEqual([]);
+  });
+
   test('has the containers that changed team', async () => {
     const { client, getDelta } = await startSyncedSession();
 

@@ -112,7 +112,7 @@ describe('retention', () => {
   test.each([
     [undefined, 999, []],
     [30, 30, []],
-    [30, 31, ['alert_reads', 'alert_recipients', 'alerts', 'notifications', 'readings']],
+    [30, 31, ['alert_reads', 'alerts', 'notifications', 'readings']],
   ])(
     'of %s days, applied to rows that are %i days old, empties %j',
     async (retentionDays, ageDays, expectedTableNames) => {

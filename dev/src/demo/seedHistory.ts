@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULT_DUE_THRESHOLD_PCT, HOUR_MS, MINUTE_MS, type SensorMessage } from '@fillway/core';
 import { createCollection } from '../../../server/src/services/collectionService';
-import { applyReadings } from '../../../server/src/services/readingService';
+import { commitReadings } from '../../../server/src/services/readingService';
 import { markAllAlertsRead } from '../../../server/src/models/alertModel';
 import { raiseSensorTimeoutAlerts } from '../../../server/src/services/sensorTimeoutService';
 import { createPastContext, type DemoCity } from './demoCity';
@@ -52,8 +52,8 @@ export async function seedHistory(city: DemoCity): Promise<SimulatedSensor[]> {
   );
   const messages: SensorMessage[] = [];
 
-  function flushMessages(atMs: number): void {
-    applyReadings(createPastContext(city, supervisor, atMs), supervisor.orgId, messages.splice(0));
+  async function flushMessages(atMs: number): Promise<void> {
+    await commitReadings(createPastContext(city, supervisor, atMs), supervisor.orgId, messages.splice(0));
   }
 
   for (
@@ -70,15 +70,15 @@ export async function seedHistory(city: DemoCity): Promise<SimulatedSensor[]> {
     });
 
     if (ageHours % ROUND_INTERVAL_HOURS === LAST_ROUND_AGE_HOURS) {
-      flushMessages(hourMs);
+      await flushMessages(hourMs);
       runCollectionRound(city, sensors, hourMs);
     }
     if (ageHours === UNREAD_ALERT_HOURS) {
-      flushMessages(hourMs);
+      await flushMessages(hourMs);
       await raiseSensorTimeoutAlerts(createPastContext(city, supervisor, hourMs));
       for (const user of [supervisor, ...collectors]) markAllAlertsRead(context.database, user);
     }
   }
-  flushMessages(nowMs);
+  await flushMessages(nowMs);
   return sensors;
 }

@@ -16,6 +16,7 @@ export function openDatabase(file: string): Database {
   database.pragma('journal_mode = WAL');
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  database.pragma('temp_store = MEMORY');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   database.pragma(`journal_size_limit = ${IDLE_WAL_LIMIT_BYTES}`);
   migrateDatabase(database, listMigrations());

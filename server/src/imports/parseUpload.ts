@@ -11,6 +11,7 @@ import {
   type ZoneItem,
 } from '@fillway/core';
 import { ValidationError } from '../errors';
+import { BATCH_SIZES, sortMessages, splitIntoBatches } from './batches';
 import { type ColumnMapping, createHeaderScorer, mapColumns } from './columnMapping';
 import { readCsvTable } from './formats/csvTable';
 import { readJsonTable } from './formats/jsonTable';
@@ -57,12 +58,6 @@ const ROW_PARSERS: { [Kind in ImportKind]: (source: RowSource) => RowParser<Item
   addresses: createAddressRowParser,
   zones: createZoneRowParser,
 };
-export const BATCH_SIZES: Record<ImportKind, number> = {
-  containers: 500,
-  readings: 1000,
-  addresses: 500,
-  zones: 10,
-};
 const PREVIEW_ROW_COUNT = 10;
 
 async function readTable({ kind, format, bytes, query }: Upload): Promise<Table> {
@@ -93,15 +88,6 @@ function createPreview(items: ItemsByKind[ImportKind][]): ImportSummary['preview
     const { atMs, ...values } = item;
     return { ...values, at: new Date(atMs).toISOString() };
   });
-}
-
-function compareTimes(first: ItemsByKind[ImportKind], second: ItemsByKind[ImportKind]): number {
-  return 'atMs' in first && 'atMs' in second ? first.atMs - second.atMs : 0;
-}
-
-function splitIntoBatches<Item>(items: Item[], batchSize: number): Item[][] {
-  const length = Math.ceil(items.length / batchSize);
-  return Array.from({ length }, (_batch, index) => items.slice(index * batchSize, (index + 1) * batchSize));
 }
 
 function parseRows<Kind extends ImportKind>(kind: Kind, source: RowSource): ParsedUpload<ItemsByKind[Kind]> {
@@ -135,7 +121,7 @@ function parseRows<Kind extends ImportKind>(kind: Kind, source: RowSource): Pars
   });
 
   if (query.dryRun) summary.preview = createPreview(items);
-  if (kind === 'readings') items.sort(compareTimes);
+  if (kind === 'readings') sortMessages(items as unknown[] as SensorMessage[]);
   return { summary, batches: splitIntoBatches(items, BATCH_SIZES[kind]), rejectedIds, unidentifiedRowCount };
 }
 

@@ -14,8 +14,21 @@ const SELECT_RULES = `
   FROM alert_rules WHERE org_id = @orgId`;
 const SELECT_ENABLED_RULES = `${SELECT_RULES} AND is_enabled`;
 
-function toAlertRule({ recipientsJson, isEnabled, ...row }: AlertRuleRow): AlertRule {
-  return { ...row, recipients: JSON.parse(recipientsJson), enabled: isEnabled === 1 };
+// Every webhook loads the rules, and a rest pattern would cost more than the query.
+function toAlertRule(row: AlertRuleRow): AlertRule {
+  const { id, orgId, name, eventType, threshold, scopeType, scopeId } = row;
+  const recipients = JSON.parse(row.recipientsJson);
+  return {
+    id,
+    orgId,
+    name,
+    eventType,
+    threshold,
+    scopeType,
+    scopeId,
+    recipients,
+    enabled: row.isEnabled === 1,
+  };
 }
 
 export function getAlertRule(database: Database, orgId: string, id: string): AlertRule {

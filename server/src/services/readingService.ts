@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { LIMITS, MINUTE_MS, type RowError, type SensorMessage } from '@fillway/core';
 import type { AppContext } from '../context';
 import type { Database } from '../database/connection';
-import { runTransaction } from '../database/transaction';
+import { runTransaction, runWithRollback } from '../database/transaction';
 import { hasAlertBetween } from '../models/alertModel';
 import { listEnabledAlertRules } from '../models/alertRuleModel';
 import { recordKeyActivity, recordUnknownDevice } from '../models/ingestStatusModel';
@@ -21,7 +21,7 @@ const MAX_FUTURE_MINUTES = 10;
 
 type IngestContext = AppContext & { apiKeyId?: string | null };
 
-export interface ReadingResult {
+interface ReadingResult {
   acceptedCount: number;
   duplicateCount: number;
   missingFillCount: number;
@@ -101,7 +101,7 @@ function createMessageContext({ context, orgId, alerts }: ReadingRequest): Messa
   };
 }
 
-/** Call it inside a transaction, with `messages` in time order. */
+/** Call it inside a transaction, with each device's messages in time order. */
 function storeBatch(request: ReadingRequest, messages: SensorMessage[]): void {
   const { context, orgId, result } = request;
   const { database, apiKeyId } = context;
@@ -121,49 +121,67 @@ function storeBatch(request: ReadingRequest, messages: SensorMessage[]): void {
     const updatedAt = issueUpdatedAt(context, orgId);
     for (const sensor of messageContext.changedSensors) updateSensorState(database, sensor, updatedAt);
   }
+  request.alerts.notifyOfFires();
   if (apiKeyId) recordKeyActivity(database, apiKeyId, now);
 }
 
-function previewBatch(request: ReadingRequest, messages: SensorMessage[]): void {
-  const { database } = request.context;
-  database.exec('BEGIN IMMEDIATE');
-  try {
-    storeBatch({ ...request, alerts: new AlertDispatcher(request.context) }, messages);
-  } finally {
-    if (database.inTransaction) database.exec('ROLLBACK');
-  }
-}
-
-/** Stores a short list of messages, in any order, with its alerts and notifications in one transaction. */
-export function applyReadings(
-  context: IngestContext,
-  orgId: string,
-  messages: SensorMessage[],
-): ReadingResult {
+/** Stores a short list of messages, in any order, with its alerts and notifications. Call it inside a transaction. */
+function storeReadings(context: IngestContext, orgId: string, messages: SensorMessage[]): ReadingResult {
   const request = createRequest(context, orgId);
-  runTransaction(context, () => {
-    storeBatch(
-      request,
-      messages.toSorted((first, second) => first.atMs - second.atMs),
-    );
-    request.alerts.notifyRecipients();
-  });
+  storeBatch(
+    request,
+    messages.toSorted((first, second) => first.atMs - second.atMs),
+  );
+  request.alerts.notifyRecipients();
   return request.result;
 }
 
-/** Stores `batches`, which are in time order, in a transaction each, and serves other requests between them. */
-export async function applyReadingBatches(
+/** Resolves when the result of storeReadings is durable. */
+export function commitReadings(
   context: IngestContext,
   orgId: string,
-  batches: Iterable<SensorMessage[]> | AsyncIterable<SensorMessage[]>,
-  { isDryRun }: { isDryRun: boolean },
+  messages: SensorMessage[],
+): Promise<ReadingResult> {
+  return context.groupCommitter.commitOperation(() => storeReadings(context, orgId, messages));
+}
+
+/** Commits each batch by itself and serves other requests between them. Each device's messages are in time order. */
+export async function commitReadingBatches(
+  context: IngestContext,
+  orgId: string,
+  batches: Iterable<SensorMessage[]>,
 ): Promise<ReadingResult> {
   const request = createRequest(context, orgId);
-  for await (const messages of batches) {
-    if (isDryRun) previewBatch(request, messages);
-    else runTransaction(context, () => storeBatch(request, messages));
+  try {
+    for (const messages of batches) {
+      runTransaction(context, () => storeBatch(request, messages));
+      await yieldToEventLoop();
+    }
+  } finally {
+    // After a failed batch, the alerts of the committed ones are still pushed.
+    request.alerts.discardNewAlerts();
+    runTransaction(context, () => request.alerts.notifyRecipients());
+  }
+  return request.result;
+}
+
+/** Returns the counts that commitReadingBatches would, and stores nothing. */
+export async function previewReadingBatches(
+  context: IngestContext,
+  orgId: string,
+  batches: Iterable<SensorMessage[]>,
+): Promise<ReadingResult> {
+  const request = createRequest(context, orgId);
+  let previousMessages: SensorMessage[] = [];
+  for (const messages of batches) {
+    runWithRollback(context.database, () => {
+      // The first message of a batch may repeat the last one of the previous batch.
+      storeReadings(context, orgId, previousMessages.slice(-1));
+      // A dispatcher remembers the ids of rows that the rollback removes, so each batch gets a new one.
+      storeBatch({ ...request, alerts: new AlertDispatcher(context) }, messages);
+    });
+    previousMessages = messages;
     await yieldToEventLoop();
   }
-  runTransaction(context, () => request.alerts.notifyRecipients());
   return request.result;
 }

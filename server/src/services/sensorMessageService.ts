@@ -26,7 +26,7 @@ export interface MessageContext {
   changedSensors: Set<SensorState>;
 }
 
-export type MessageOutcome = 'accepted' | 'duplicate' | 'missingFill';
+type MessageOutcome = 'accepted' | 'duplicate' | 'missingFill';
 
 /** Drops the values for which the container has newer ones. A rodent event counts however late it arrives. */
 function selectCurrentValues(sensor: SensorState, measurement: Measurement): Measurement {

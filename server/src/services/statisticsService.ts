@@ -12,7 +12,7 @@ import {
 import { listLocalDays, parseBoundedPeriod } from '../statistics/period';
 import { StatisticsAccumulator } from '../statistics/statisticsAccumulator';
 
-const TIME_SLICE_MS = 10;
+const TIME_SLICE_MS = 4;
 
 /** Serves other requests between time slices. Resolves with null once `isCancelled` returns true. */
 export async function computeStatistics(

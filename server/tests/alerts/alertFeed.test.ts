@@ -28,6 +28,14 @@ test('a collector sees only the alerts addressed to them', async () => {
   expect(await scenario.listAlerts(scenario.collector)).toMatchObject([{ eventType: 'overflow' }]);
 });
 
+test('a new collector sees only the alerts that were raised after they joined', async () => {
+  const scenario = await startWithAlerts();
+  const newCollector = await scenario.server.signIn(scenario.server.addUser());
+  await scenario.addRule('rodent', { recipients: ['role:collector'] });
+  await scenario.reportAt(120, { rodentEvent: true });
+  expect(await scenario.listAlerts(newCollector)).toMatchObject([{ eventType: 'rodent' }]);
+});
+
 test("a collector cannot mark another user's alert read", async () => {
   const { collector, tiltAlert } = await startWithAlerts();
   expect((await collector.patch(`/alerts/${tiltAlert.id}/read`)).status).toBe(404);

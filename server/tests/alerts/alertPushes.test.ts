@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { commitReadingBatches } from '../../src/services/readingService';
 import { connectPush } from '../support/pushClient';
 import { getTimeAt, startSensorScenario } from '../support/sensorScenario';
 
@@ -89,3 +90,42 @@ test.each([
     expect(counts).toEqual(expectedCounts);
   },
 );
+
+function buildMessage({ server }, values: object) {
+  return {
+    rowNumber: 1,
+    externalId: server.addContainer().externalId,
+    atMs: Date.parse(getTimeAt(0)),
+    ...values,
+  };
+}
+
+test('a fire is pushed before the next batch of an upload is stored', async () => {
+  const scenario = await startSensorScenario();
+  const { context, database, orgId } = scenario.server;
+  await scenario.addRule('high_temperature');
+  let notificationCount = 0;
+  function* generateBatches() {
+    yield [buildMessage(scenario, { temperatureC: 90 })];
+    notificationCount = database.prepare('SELECT count(*) FROM notifications').pluck().get();
+  }
+
+  await commitReadingBatches(context, orgId, generateBatches());
+
+  expect(notificationCount).toBe(1);
+});
+
+test('an upload that fails pushes the alerts of its committed batches only', async () => {
+  const scenario = await startSensorScenario();
+  const { context, orgId } = scenario.server;
+  await scenario.addRule('overflow');
+  await scenario.addRule('rodent');
+  const batches = [
+    [buildMessage(scenario, { fillPct: 100 })],
+    [buildMessage(scenario, { rodentEvent: true }), buildMessage(scenario, { fillPct: 50, atMs: 0.5 })],
+  ];
+
+  await expect(commitReadingBatches(context, orgId, batches)).rejects.toThrow('readings.at_ms');
+
+  expect(await scenario.listNotifications()).toMatchObject([{ data: { eventType: 'overflow' } }]);
+});

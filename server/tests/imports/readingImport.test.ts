@@ -106,3 +106,25 @@ test('stores nothing with dryRun', async () => {
   expect(body.acceptedCount).toBe(1);
   expect(await listContainers()).toMatchObject([{ fillPct: null, activeAlerts: [] }]);
 });
+
+function getTimeBefore(minutes: number) {
+  return new Date(Date.parse(AT) - minutes * 60_000).toISOString();
+}
+
+test('a dry run counts a duplicate that starts the second batch', async () => {
+  const { postCsv } = await startWithSensor();
+  const rows = Array.from({ length: 1000 }, (_, index) => `A,${getTimeBefore(index)},40`);
+
+  const { body } = await postCsv('readings', ['externalId,at,fillPct', ...rows, rows[0]], { dryRun: true });
+
+  expect(body).toMatchObject({ acceptedCount: 1000, duplicateCount: 1 });
+});
+
+test('readings that name one container in two ways apply in time order across batches', async () => {
+  const { postCsv, listAlerts } = await startWithSensor();
+  const rows = Array.from({ length: 1000 }, (_, index) => `,00AA,${getTimeBefore(index)},40`);
+
+  await postCsv('readings', ['externalId,sensorId,at,fillPct', ...rows, `A,,${getTimeBefore(1000)},85`]);
+
+  expect(await listAlerts()).toMatchObject([{ eventType: 'fill_above', value: 85 }]);
+});

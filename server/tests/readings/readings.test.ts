@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { applyReadings } from '../../src/services/readingService';
+import { commitReadings } from '../../src/services/readingService';
 import { getTimeAt, startSensorScenario } from '../support/sensorScenario';
 
 const CALIBRATION = { emptyDistanceMm: 1300, fullDistanceMm: 300 };
@@ -43,7 +43,7 @@ test.each([
 ])('a reading %i minutes in the future gives %o', async (minutes, expectedCounts) => {
   const { server } = await startSensorScenario();
   const message = { rowNumber: 1, externalId: 'A', atMs: Date.parse(getTimeAt(minutes)), fillPct: 50 };
-  expect(applyReadings(server.context, server.orgId, [message])).toMatchObject(expectedCounts);
+  expect(await commitReadings(server.context, server.orgId, [message])).toMatchObject(expectedCounts);
 });
 
 test('readings still apply after one dated next year was rejected', async () => {
@@ -129,7 +129,7 @@ test('the latest reading decides the fill level in any arrival order', async () 
     fc.asyncProperty(readingsArbitrary, async (readings) => {
       const { id, externalId } = server.addContainer();
       for (const { ageMinutes, fillPct } of readings) {
-        applyReadings(server.context, server.orgId, [
+        await commitReadings(server.context, server.orgId, [
           { rowNumber: 1, externalId, atMs: Date.parse(getTimeAt(-ageMinutes)), fillPct },
         ]);
       }

@@ -30,8 +30,9 @@ export const ROWS_BY_SCHEMA_VERSION: Record<number, string> = {
   5: `
     INSERT INTO alert_rules VALUES ('rule', 'org', 'Full', 'fill_above', 80, 'all', NULL, '["container_team"]', 1);
     INSERT INTO alert_states VALUES ('container', 'rule', 'fill_above', '2026-03-01T00:00:00.000Z', NULL);
-    INSERT INTO alerts VALUES (1, 'org', 'container', 'rule', 'Full', 'fill_above', 85, '2026-03-01T00:00:00.000Z');
-    INSERT INTO alert_recipients VALUES (1, 'user', '2026-03-01T00:00:00.000Z');
+    INSERT INTO audiences VALUES (1, '["user"]');
+    INSERT INTO audience_members VALUES ('user', 1);
+    INSERT INTO alerts VALUES (1, 'org', 'container', 'rule', 'Full', 'fill_above', 85, '2026-03-01T00:00:00.000Z', 1);
     INSERT INTO alert_read_cursors VALUES ('user', 0);
     INSERT INTO alert_reads VALUES (1, 'user');`,
   6: `

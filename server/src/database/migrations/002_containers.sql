@@ -39,4 +39,3 @@ CREATE TABLE containers (
 
 CREATE INDEX containers_by_sensor ON containers (org_id, sensor_id);
 CREATE INDEX containers_by_id ON containers (org_id, id);
-CREATE INDEX containers_by_update ON containers (org_id, updated_at, id, removed_at);

@@ -22,6 +22,18 @@ CREATE TABLE alert_states (
   PRIMARY KEY (container_id, rule_id)
 ) STRICT, WITHOUT ROWID;
 
+-- An audience is the set of users that an alert was addressed to. It never changes, so alerts share it.
+CREATE TABLE audiences (
+  id INTEGER PRIMARY KEY,
+  user_ids_json TEXT NOT NULL UNIQUE
+) STRICT;
+
+CREATE TABLE audience_members (
+  user_id TEXT NOT NULL REFERENCES users (id),
+  audience_id INTEGER NOT NULL REFERENCES audiences (id),
+  PRIMARY KEY (user_id, audience_id)
+) STRICT, WITHOUT ROWID;
+
 -- rule_id has no foreign key, and rule_name is a copy, because an alert outlives its rule.
 CREATE TABLE alerts (
   id INTEGER PRIMARY KEY AUTOINCREMENT,
@@ -31,24 +43,16 @@ CREATE TABLE alerts (
   rule_name TEXT NOT NULL,
   event_type TEXT NOT NULL,
   value REAL,
-  at TEXT NOT NULL
+  at TEXT NOT NULL,
+  audience_id INTEGER NOT NULL REFERENCES audiences (id)
 ) STRICT;
 
 CREATE INDEX alerts_by_id ON alerts (org_id);
 CREATE INDEX alerts_by_time ON alerts (org_id, at);
 CREATE INDEX alerts_by_type ON alerts (org_id, event_type, at);
 CREATE INDEX alerts_by_container ON alerts (container_id, at);
-
--- at repeats alerts.at so that one index orders a collector's feed.
-CREATE TABLE alert_recipients (
-  alert_id INTEGER NOT NULL REFERENCES alerts (id) ON DELETE CASCADE,
-  user_id TEXT NOT NULL REFERENCES users (id),
-  at TEXT NOT NULL,
-  PRIMARY KEY (alert_id, user_id)
-) STRICT, WITHOUT ROWID;
-
-CREATE INDEX alert_recipients_by_id ON alert_recipients (user_id, alert_id);
-CREATE INDEX alert_recipients_by_time ON alert_recipients (user_id, at);
+CREATE INDEX alerts_by_audience_and_id ON alerts (audience_id);
+CREATE INDEX alerts_by_audience_and_time ON alerts (audience_id, at);
 
 -- A user has read every alert up to last_alert_id, and the later ones that alert_reads lists.
 CREATE TABLE alert_read_cursors (

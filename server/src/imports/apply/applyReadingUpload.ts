@@ -1,15 +1,20 @@
 import type { ReadingImportResult, SensorMessage } from '@fillway/core';
-import { applyReadingBatches, applyReadings } from '../../services/readingService';
-import { BATCH_SIZES } from '../parseUpload';
+import { commitReadingBatches, commitReadings, previewReadingBatches } from '../../services/readingService';
+import { BATCH_SIZES } from '../batches';
 import { type ImportJob, mergeRowErrors, trackBatches } from './importJob';
 
-export async function applyReadingUpload(job: ImportJob<SensorMessage>): Promise<ReadingImportResult> {
-  const { context, query, summary, progress } = job;
+function applyBatches(job: ImportJob<SensorMessage>): ReturnType<typeof commitReadings> {
+  const { context, query, progress } = job;
+  if (query.dryRun) return previewReadingBatches(context, context.orgId, trackBatches(job));
+  if (progress.totalCount > BATCH_SIZES.readings)
+    return commitReadingBatches(context, context.orgId, trackBatches(job));
   // A single batch commits together with its notifications.
-  const result =
-    progress.totalCount <= BATCH_SIZES.readings && !query.dryRun
-      ? applyReadings(context, context.orgId, [...job.batches][0] ?? [])
-      : await applyReadingBatches(context, context.orgId, trackBatches(job), { isDryRun: query.dryRun });
+  return commitReadings(context, context.orgId, [...job.batches].flat());
+}
+
+export async function applyReadingUpload(job: ImportJob<SensorMessage>): Promise<ReadingImportResult> {
+  const { summary } = job;
+  const result = await applyBatches(job);
   return {
     ...result,
     ...summary,
