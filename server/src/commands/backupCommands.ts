@@ -3,7 +3,7 @@ import path from 'node:path';
 import { Command } from 'commander';
 import type { AppContext } from '../context';
 import { createDataDirectory, getDatabaseFile } from '../database/connection';
-import { copyDatabase } from '../database/copyDatabase';
+import { backUpDatabase, restoreDatabase } from '../database/copyDatabase';
 import { setAllUpdatedAt } from '../models/containerSyncModel';
 import { listOrganizations } from '../models/organizationModel';
 import { issueUpdatedAt } from '../services/containerSyncService';
@@ -12,9 +12,9 @@ import { getExistingDatabaseFile, loadCommandConfig, runWithContext } from './co
 export const backupCommand = new Command('backup')
   .description('copy the database, photos included, to one file; the server may be running')
   .requiredOption('--output-file <file>', 'file to create')
-  .action((options: { outputFile: string }) => {
+  .action(async (options: { outputFile: string }) => {
     const outputFile = path.resolve(options.outputFile);
-    copyDatabase(getExistingDatabaseFile(), outputFile);
+    await backUpDatabase(getExistingDatabaseFile(), outputFile);
     console.log(`Wrote ${outputFile}`);
   });
 
@@ -37,7 +37,7 @@ export const restoreCommand = new Command('restore')
       throw new Error(`${oldFile} exists; stop the server and move ${databaseFile}* away`);
 
     createDataDirectory(dataDirectory);
-    copyDatabase(inputFile, databaseFile);
+    await restoreDatabase(inputFile, databaseFile);
     await runWithContext(touchAllContainers);
     console.log(`Restored ${databaseFile}`);
   });

@@ -6,6 +6,8 @@ import { listMigrations, migrateDatabase } from './migrate';
 export type Database = Sqlite.Database;
 
 const PAGE_CACHE_KIB = 64 * 1024;
+/** A checkpoint blocks every request. A quarter of SQLite's default size keeps it short. */
+const CHECKPOINT_PAGE_COUNT = 250;
 const IDLE_WAL_LIMIT_BYTES = 64 * 1024 * 1024;
 
 const statementCaches = new WeakMap<Database, Map<string, Sqlite.Statement>>();
@@ -19,6 +21,7 @@ export function openDatabase(file: string): Database {
   database.pragma('temp_store = MEMORY');
   database.pragma(`cache_size = -${PAGE_CACHE_KIB}`);
   database.pragma(`journal_size_limit = ${IDLE_WAL_LIMIT_BYTES}`);
+  database.pragma(`wal_autocheckpoint = ${CHECKPOINT_PAGE_COUNT}`);
   migrateDatabase(database, listMigrations());
   return database;
 }

@@ -2,7 +2,7 @@ import type { ImportKind, SensorMessage } from '@fillway/core';
 
 /** The rows of one transaction. */
 export const BATCH_SIZES: Record<ImportKind, number> = {
-  containers: 500,
+  containers: 250,
   readings: 1000,
   addresses: 500,
   zones: 10,
