@@ -26,5 +26,7 @@ module.exports = {
   globalSetup: '<rootDir>/tests/support/serverSetup.ts',
   // With a cold cache, the first test of a run also waits for Babel to transform React Native's lazy imports.
   testTimeout: 120_000,
+  // A worker with a larger heap can need more than the 500 ms that Jest allows it to exit.
+  workerIdleMemoryLimit: '500MB',
   projects: ['ios', 'android'].map(buildProject),
 };
