@@ -9,6 +9,11 @@ import type { FleetProblem, FleetSolution, OptimizerOptions, SearchLimit } from 
 /** Iterations between two readings of the clock. */
 const BATCH_ITERATION_COUNT = 100;
 
+/** A timed search runs these even past its limit, because first routes can be longer than nearest-neighbour's. */
+function computeRequiredIterations(stopCount: number): number {
+  return Math.min(30_000, 40 * stopCount);
+}
+
 /** A timed search ends here at the latest, so that a small plan does not wait for its time limit. */
 function computeSufficientIterations(stopCount: number): number {
   return Math.max(30_000, 20 * stopCount ** 3);
@@ -23,11 +28,12 @@ function startProgressMeter(
   if ('iterationLimit' in limit)
     return (iterationCount) => iterationCount / (limit.iterationLimit * limitShare);
   const startTimeMs = limit.getTimeMs();
-  return (iterationCount) =>
-    Math.max(
-      (limit.getTimeMs() - startTimeMs) / (limit.timeLimitMs * limitShare),
-      iterationCount / computeSufficientIterations(stopCount),
-    );
+  return (iterationCount) => {
+    const timeRatio = (limit.getTimeMs() - startTimeMs) / (limit.timeLimitMs * limitShare);
+    const minRatio = iterationCount / computeSufficientIterations(stopCount);
+    const maxRatio = iterationCount / computeRequiredIterations(stopCount);
+    return Math.min(Math.max(timeRatio, minRatio), maxRatio);
+  };
 }
 
 function optimizeStream(

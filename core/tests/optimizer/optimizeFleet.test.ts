@@ -128,6 +128,14 @@ describe('limits and progress', () => {
     expect(timeMs).toBe(200);
   });
 
+  test('a search whose time is already used up still runs 40 iterations a stop', () => {
+    let timeMs = 0;
+
+    const solution = optimizeFleet(problem, { seed: 1, timeLimitMs: 1, getTimeMs: () => (timeMs += 10) });
+
+    expect(solution).toEqual(optimizeFleet(problem, { seed: 1, iterationLimit: 40 * problem.stops.length }));
+  });
+
   test('a tiny problem is solved without waiting for timeLimitMs', () => {
     const tinyProblem = buildLineProblem({ stops: [buildStop(1), buildStop(2)] });
 

@@ -7,6 +7,7 @@ import type { ProgressListener } from '../workers/taskProcess';
 import { buildFleetProblem, describeRoute, describeUnassignedStop, listLocations } from './fleetMapping';
 import { optimizeInParallel } from './optimizeInParallel';
 import type { PlanJob, PlanOutcome, PlanResult, RouteSnapshot } from './planJob';
+import { sortSpatially } from './spatialOrder';
 
 /** Each thread has its own heap, and further independent searches gain little. */
 const MAX_THREAD_COUNT = 8;
@@ -63,7 +64,7 @@ export async function computePlan(job: PlanJob, onProgress: ProgressListener): P
   }
 
   const offRoadContainers = new Set(await router.findOffRoadPoints(job.containers));
-  const containers = job.containers.filter((container) => !offRoadContainers.has(container));
+  const containers = sortSpatially(job.containers.filter((container) => !offRoadContainers.has(container)));
   const result = await solveJob({ ...job, containers }, router, onProgress);
   for (const { id, label } of offRoadContainers) {
     result.unassignedContainers.push({ containerId: id, label, reason: 'off_road_network' });
