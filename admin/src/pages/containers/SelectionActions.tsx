@@ -20,7 +20,13 @@ export function SelectionActions({ containerIds, rowCount, onSelectAll, onClear 
       <Button variant="primary" icon={MdTune} onClick={() => setIsEditing(true)}>
         Set threshold
       </Button>
-      <Suspense>
+      <Suspense
+        fallback={
+          <Button isBusy aria-busy>
+            Plan these
+          </Button>
+        }
+      >
         <NewPlanButton containerIds={containerIds} />
       </Suspense>
       <strong className="selection-count">{formatNumber(containerIds.length)} selected</strong>
