@@ -110,15 +110,15 @@ function listReportEntries(input: ReportInput, photos: FilePart[]): MultipartEnt
 export function createUserApi(transport: HttpTransport, session: HttpSession): UserApi {
   const client = createHttpClient(transport, session);
 
-  async function get<Body>(path: string, params?: object, config?: AxiosRequestConfig): Promise<Body> {
+  async function sendGet<Body>(path: string, params?: object, config?: AxiosRequestConfig): Promise<Body> {
     return (await client.get(path, { params, ...config })).data;
   }
 
-  async function post<Body>(path: string, body?: unknown, config?: AxiosRequestConfig): Promise<Body> {
+  async function sendPost<Body>(path: string, body?: unknown, config?: AxiosRequestConfig): Promise<Body> {
     return (await client.post(path, body, config)).data;
   }
 
-  async function patch<Body>(path: string, body?: object): Promise<Body> {
+  async function sendPatch<Body>(path: string, body?: object): Promise<Body> {
     return (await client.patch(path, body)).data;
   }
 
@@ -126,7 +126,7 @@ export function createUserApi(transport: HttpTransport, session: HttpSession): U
     const items: Item[] = [];
     let cursor: string | null = null;
     do {
-      const page: Page<Item> = await get(path, { ...params, cursor, limit: LIMITS.pageSize });
+      const page: Page<Item> = await sendGet(path, { ...params, cursor, limit: LIMITS.pageSize });
       items.push(...page.items);
       cursor = page.nextCursor;
     } while (cursor !== null);
@@ -134,60 +134,60 @@ export function createUserApi(transport: HttpTransport, session: HttpSession): U
   }
 
   return {
-    getCurrentUser: () => get('/me'),
-    changePassword: (input) => post('/me/password', input),
-    getOrganization: () => get('/organization'),
+    getCurrentUser: () => sendGet('/me'),
+    changePassword: (input) => sendPost('/me/password', input),
+    getOrganization: () => sendGet('/organization'),
     listTeams: () => getAllPages('/teams'),
     listUsers: () => getAllPages('/users'),
-    registerDevice: (input) => post('/devices', input),
+    registerDevice: (input) => sendPost('/devices', input),
     listNotifications: (afterId) => getAllPages('/notifications', { afterId }),
 
-    getContainerPage: (query) => get('/containers', query, { timeout: CONTAINER_PAGE_TIMEOUT_MS }),
+    getContainerPage: (query) => sendGet('/containers', query, { timeout: CONTAINER_PAGE_TIMEOUT_MS }),
     async listRecentReadings(containerId) {
       const path = `/containers/${containerId}/readings`;
-      return (await get<Page<SensorReading>>(path, { limit: CHART_READING_COUNT })).items;
+      return (await sendGet<Page<SensorReading>>(path, { limit: CHART_READING_COUNT })).items;
     },
     async findAddress({ lat, lng }) {
-      return (await get<{ address: string | null }>('/geocode/reverse', { lat, lng })).address;
+      return (await sendGet<{ address: string | null }>('/geocode/reverse', { lat, lng })).address;
     },
 
-    createCollection: (input) => post('/collections', input),
-    undoCollection: (collectionId, input) => post(`/collections/${collectionId}/undo`, input),
-    createSkip: (input) => post('/skips', input),
-    getSkipPage: (query) => get('/skips', query),
+    createCollection: (input) => sendPost('/collections', input),
+    undoCollection: (collectionId, input) => sendPost(`/collections/${collectionId}/undo`, input),
+    createSkip: (input) => sendPost('/skips', input),
+    getSkipPage: (query) => sendGet('/skips', query),
 
     async createReport(input, photos) {
       const body = await transport.createMultipartBody(listReportEntries(input, photos));
-      return post('/reports', body, { timeout: UPLOAD_TIMEOUT_MS });
+      return sendPost('/reports', body, { timeout: UPLOAD_TIMEOUT_MS });
     },
-    getReportPage: (query) => get('/reports', query),
-    getReport: (reportId) => get(`/reports/${reportId}`),
-    reviewReport: (reportId, review) => patch(`/reports/${reportId}`, review),
+    getReportPage: (query) => sendGet('/reports', query),
+    getReport: (reportId) => sendGet(`/reports/${reportId}`),
+    reviewReport: (reportId, review) => sendPatch(`/reports/${reportId}`, review),
     getPhotoSource: (photoUri) => ({
       uri: `${transport.apiUrl}${photoUri}`,
       headers: { Authorization: `Bearer ${session.token}` },
     }),
 
-    getAlertPage: (query) => get('/alerts', query),
-    markAlertRead: (alertId) => patch(`/alerts/${alertId}/read`),
-    markAllAlertsRead: () => post('/alerts/read-all'),
+    getAlertPage: (query) => sendGet('/alerts', query),
+    markAlertRead: (alertId) => sendPatch(`/alerts/${alertId}/read`),
+    markAllAlertsRead: () => sendPost('/alerts/read-all'),
     listAlertRules: () => getAllPages('/alert-rules'),
-    createAlertRule: (input) => post('/alert-rules', input),
-    updateAlertRule: (ruleId, changes) => patch(`/alert-rules/${ruleId}`, changes),
+    createAlertRule: (input) => sendPost('/alert-rules', input),
+    updateAlertRule: (ruleId, changes) => sendPatch(`/alert-rules/${ruleId}`, changes),
     deleteAlertRule: (ruleId) => client.delete(`/alert-rules/${ruleId}`),
 
     getTravelTimes: (points) =>
-      post('/travel-times', { points: points.map(({ lat, lng }) => ({ lat, lng })) }),
-    getOwnPublishedRoute: () => get('/me/route'),
+      sendPost('/travel-times', { points: points.map(({ lat, lng }) => ({ lat, lng })) }),
+    getOwnPublishedRoute: () => sendGet('/me/route'),
     listPublishedRoutes: () => getAllPages('/routes'),
-    reassignPublishedRoute: (routeId, driverUserId) => patch(`/routes/${routeId}`, { driverUserId }),
+    reassignPublishedRoute: (routeId, driverUserId) => sendPatch(`/routes/${routeId}`, { driverUserId }),
     withdrawPublishedRoute: (routeId) => client.delete(`/routes/${routeId}`),
     listVehicles: () => getAllPages('/vehicles'),
-    getPlanPage: (query) => get('/plans', query),
-    createPlan: (input) => post('/plans', input),
-    getPlan: (planId) => get(`/plans/${planId}`),
-    getPlanPaths: (planId) => get(`/plans/${planId}/paths`),
-    cancelPlan: (planId) => post(`/plans/${planId}/cancel`),
-    publishPlan: (planId) => post(`/plans/${planId}/publish`),
+    getPlanPage: (query) => sendGet('/plans', query),
+    createPlan: (input) => sendPost('/plans', input),
+    getPlan: (planId) => sendGet(`/plans/${planId}`),
+    getPlanPaths: (planId) => sendGet(`/plans/${planId}/paths`),
+    cancelPlan: (planId) => sendPost(`/plans/${planId}/cancel`),
+    publishPlan: (planId) => sendPost(`/plans/${planId}/publish`),
   };
 }

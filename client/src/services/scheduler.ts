@@ -23,7 +23,7 @@ export interface Scheduler {
 }
 
 export function createScheduler(clock: DeviceClock): Scheduler {
-  const entries = new Map<Deadline, { dueAtMs: number; run(): void; cancelTimer(): void }>();
+  const entries = new Map<Deadline, { dueAtMs: number; runCallback(): void; cancelTimer(): void }>();
   let isDisposed = false;
   let elapsedMs = 0;
   let lastTimeMs = clock.getTimeMs();
@@ -36,7 +36,7 @@ export function createScheduler(clock: DeviceClock): Scheduler {
   }
 
   function createDeadline(callback: () => void): Deadline {
-    function run(): void {
+    function runCallback(): void {
       deadline.cancel();
       callback();
     }
@@ -44,8 +44,8 @@ export function createScheduler(clock: DeviceClock): Scheduler {
       schedule(delayMs) {
         deadline.cancel();
         if (isDisposed) return;
-        const cancelTimer = clock.startTimer(run, Math.max(0, delayMs));
-        entries.set(deadline, { dueAtMs: getElapsedMs() + delayMs, run, cancelTimer });
+        const cancelTimer = clock.startTimer(runCallback, Math.max(0, delayMs));
+        entries.set(deadline, { dueAtMs: getElapsedMs() + delayMs, runCallback, cancelTimer });
       },
       cancel() {
         entries.get(deadline)?.cancelTimer();
@@ -63,7 +63,7 @@ export function createScheduler(clock: DeviceClock): Scheduler {
       for (const deadline of [...entries.keys()]) {
         // An earlier callback may have cancelled or rescheduled this deadline.
         const entry = entries.get(deadline);
-        if (entry !== undefined && entry.dueAtMs <= getElapsedMs()) entry.run();
+        if (entry !== undefined && entry.dueAtMs <= getElapsedMs()) entry.runCallback();
       }
     },
     waitAtMost(promise, timeoutMs) {
