@@ -1,7 +1,8 @@
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { serveTasks } from '../workers/taskProcess';
 import { computePlan } from './computePlan';
 
 // The search fills every core, and its threads inherit this priority, so requests go first.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+// A higher number is a lower priority, and only root may raise one.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 serveTasks(computePlan);
