@@ -5,6 +5,7 @@ export default defineConfig({
   test: {
     testTimeout: 30_000,
     hookTimeout: 60_000,
+    expect: { poll: { timeout: 10_000 } },
     // No test mocks a module, so files can share a worker and load the server's dependencies once.
     isolate: false,
     projects: [

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer, type Server } from 'node:http';
-import type { AddressInfo } from 'node:net';
+import type { AddressInfo, Socket } from 'node:net';
 import { SECOND_MS } from '@fillway/core';
 import type { Express, RequestHandler } from 'express';
 import { createApp } from './app';
@@ -28,9 +28,24 @@ interface FillwayServer {
   close(): Promise<void>;
 }
 
-async function drainConnections(httpServer: Server): Promise<void> {
+function trackSockets(httpServer: Server): Set<Socket> {
+  const sockets = new Set<Socket>();
+  httpServer.on('connection', (socket) => {
+    sockets.add(socket);
+    socket.once('close', () => sockets.delete(socket));
+  });
+  return sockets;
+}
+
+function closeIdleSockets(httpServer: Server, sockets: Set<Socket>): void {
+  httpServer.closeIdleConnections();
+  // Browsers connect ahead of need, and Node does not count a connection as idle before its first request.
+  for (const socket of sockets) if (socket.bytesRead === 0) socket.destroy();
+}
+
+async function drainConnections(httpServer: Server, sockets: Set<Socket>): Promise<void> {
   // close() ends only the connections that are idle at the time of the call.
-  const idleTimer = setInterval(() => httpServer.closeIdleConnections(), IDLE_CHECK_INTERVAL_MS);
+  const idleTimer = setInterval(() => closeIdleSockets(httpServer, sockets), IDLE_CHECK_INTERVAL_MS);
   const deadlineTimer = setTimeout(() => httpServer.closeAllConnections(), SHUTDOWN_TIMEOUT_MS);
   await once(httpServer.close(), 'close');
   clearInterval(idleTimer);
@@ -41,6 +56,7 @@ export function createServer({ middleware, ...dependencies }: ServerOptions): Fi
   const context = createContext(dependencies);
   const app = createApp(context, middleware);
   const httpServer = createHttpServer({ keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS }, app);
+  const sockets = trackSockets(httpServer);
   const pushServer = attachPushServer(context, httpServer);
   let scheduledJobs: ScheduledJob[] = [];
 
@@ -56,7 +72,7 @@ export function createServer({ middleware, ...dependencies }: ServerOptions): Fi
     // Phones resume from their cursor, so a socket needs no closing handshake.
     pushServer.close();
     for (const socket of pushServer.clients) socket.terminate();
-    await Promise.all([drainConnections(httpServer), ...scheduledJobs.map((job) => job.stop())]);
+    await Promise.all([drainConnections(httpServer, sockets), ...scheduledJobs.map((job) => job.stop())]);
     for (const runTask of SHUTDOWN_TASKS) await runTask(context);
   }
 

@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { request as sendHttpRequest } from 'node:http';
+import { connect } from 'node:net';
 import { gzipSync } from 'node:zlib';
 import { IMPORT_CONTENT_TYPES } from '@fillway/core';
 import supertest from 'supertest';
@@ -44,6 +45,16 @@ test('SIGTERM finishes an open request', async () => {
 
   expect(response.statusCode).toBe(201);
   expect(await exitCode).toBe(0);
+});
+
+test('SIGTERM does not wait for a connection that has sent no request', async () => {
+  const { url, client, stop } = await startSignedInServer();
+  const { hostname, port } = new URL(url);
+  await once(connect(Number(port), hostname), 'connect');
+  // The server accepts connections in order, so this response shows that it has accepted the first.
+  await client.get('/health');
+
+  expect(await stop('SIGTERM')).toBe(0);
 });
 
 describe('with a heap of 512 MB', () => {
