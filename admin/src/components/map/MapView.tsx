@@ -11,7 +11,6 @@ function createMap(element: HTMLElement): L.Map {
     zoom: 1,
     maxZoom: 20,
     zoomSnap: 0.25,
-    preferCanvas: true,
     // Leaflet throws when a map is removed during a zoom animation.
     zoomAnimation: false,
     fadeAnimation: false,
